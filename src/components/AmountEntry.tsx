@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatMoney } from '../domain/money';
+import { createStyles } from '../theme/createStyles';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
+import { appendDigits, DEFAULT_MAX_INPUT_MINOR, removeLastDigit } from './amountInput';
+import { AmountText } from './AmountText';
+import { AppText } from './AppText';
+import { Keypad } from './Keypad';
+
+interface AmountEntryProps {
+  caption: string;
+  currency: string;
+  valueMinor: number;
+  onChange: (valueMinor: number) => void;
+  /** A key press that would exceed this is ignored. */
+  maxMinor?: number;
+  isDisabled?: boolean;
+  /** Rendered between the amount and the keypad. */
+  children?: ReactNode;
+}
+
+export function AmountEntry({
+  caption,
+  currency,
+  valueMinor,
+  onChange,
+  maxMinor = DEFAULT_MAX_INPUT_MINOR,
+  isDisabled,
+  children,
+}: AmountEntryProps): ReactElement {
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      <View accessible aria-live="polite" style={!isShortWindow && styles.amount}>
+        <AppText variant="meta" tone="secondary" align="center">
+          {caption}
+        </AppText>
+        <AmountText
+          variant={isShortWindow ? 'display' : 'amount'}
+          tone={valueMinor === 0 ? 'secondary' : 'primary'}
+          align="center"
+        >
+          {formatMoney(valueMinor, currency)}
+        </AmountText>
+      </View>
+      {children}
+      <View style={styles.keypad}>
+        <Keypad
+          extraKey="doubleZero"
+          isDisabled={isDisabled}
+          onDigits={(digits) => onChange(appendDigits(valueMinor, digits, maxMinor))}
+          onBackspace={() => onChange(removeLastDigit(valueMinor))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: { flexGrow: 1, gap: spacing.gap },
+  shortContainer: { gap: 6 },
+  amount: { gap: spacing.xs, paddingVertical: spacing.grid },
+  keypad: { marginTop: 'auto' },
+}));

@@ -1,0 +1,86 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
+import type { IconComponent } from './IconComponent';
+import { useInputFrameStyles } from './useInputFrameStyles';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconComponent;
+  suffix?: string;
+  trailing?: ReactNode;
+  isLarge?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon: Icon,
+  suffix,
+  trailing,
+  isLarge = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, scheme, sizes } = useTheme();
+  const styles = useStyles();
+  const frameStyles = useInputFrameStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View
+        style={[
+          frameStyles.frame,
+          isFocused && frameStyles.focused,
+          Boolean(error) && frameStyles.invalid,
+          inputProps.readOnly && frameStyles.disabled,
+        ]}
+      >
+        {Icon && <Icon size={sizes.icon} color={colors.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
+        />
+        {suffix ? <AppText tone="secondary">{suffix}</AppText> : null}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    // The frame's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  large: { minHeight: 58, fontFamily: typography.figure.fontFamily, fontSize: 26 },
+  multiline: { minHeight: 96, paddingVertical: spacing.gap, textAlignVertical: 'top' },
+}));
