@@ -1,5 +1,7 @@
 import { data as isoCurrencies } from 'currency-codes';
 
+import { formatInteger } from './text';
+
 export interface Currency {
   code: string;
   name: string;
@@ -47,6 +49,5 @@ export function formatMoney(amountMinor: number, currency: string): string {
   const [whole = '', fraction] = formatDecimalAmount(Math.abs(amountMinor), currency).split('.');
   const sign = amountMinor < 0 ? MINUS_SIGN : '';
   const symbol = CURRENCY_SYMBOLS[currency] ?? currency + NO_BREAK_SPACE;
-  const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, ',');
-  return sign + symbol + groupedWhole + (fraction ? `.${fraction}` : '');
+  return sign + symbol + formatInteger(whole) + (fraction ? `.${fraction}` : '');
 }

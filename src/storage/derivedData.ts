@@ -1,0 +1,136 @@
+import { getEntryTotals } from '../domain/entryTotals';
+import { createHistoryRow, type HistoryRow } from '../domain/historyRow';
+import { listLedgerEntries, type LedgerEntry } from '../domain/ledger';
+import { addProductTally, listProductTallies, type ProductTotals } from '../domain/productTotals';
+import type { Sale } from '../domain/sale';
+import { getDay, getMonth, getTimeOfDay } from '../domain/timestamp';
+import { addTotals, createEmptyTotals, getNetMinor, type Totals } from '../domain/totals';
+import type { RecordEntries } from './JsonStore';
+import {
+  getDayKey,
+  getHistoryPageKey,
+  getLedgerKey,
+  getMonthKey,
+  getProductTotalsKey,
+} from './keys';
+
+export const HISTORY_PAGE_SIZE = 200;
+
+/** Keeps a period's product totals under the size limit of one value when every product sells. */
+export const PRODUCT_SHARD_COUNT = 32;
+
+/** Indexed by `sequenceNo` modulo the page size. Null stands for a sale that is unreadable. */
+export type HistoryPage = (HistoryRow | null)[];
+
+export interface DayRecord {
+  totals: Totals;
+  /** Keyed by local time, such as "10:24". It lets a report compare part of a day. */
+  netByMinute: Record<string, number>;
+  /** The sales that have a ledger entry on this day, in ascending order. */
+  saleIds: number[];
+}
+
+export interface SaleChange {
+  previous: Sale | null;
+  next: Sale;
+}
+
+type ReadValues = (keys: string[]) => Promise<unknown[]>;
+
+/** An in-place update of the derived value under `key`. */
+interface Update {
+  key: string;
+  applyTo(value: unknown): unknown;
+}
+
+/** Returns the derived values that `changes` alter. Commits and rebuilds both use it. */
+export async function calculateDerivedEntries(
+  changes: readonly SaleChange[],
+  readValues: ReadValues,
+): Promise<RecordEntries> {
+  const updates = changes.flatMap(listSaleUpdates);
+  const keys = [...new Set(updates.map(({ key }) => key))];
+  const values = await readValues(keys);
+  const entries: RecordEntries = new Map(keys.map((key, index) => [key, values[index]]));
+  for (const update of updates) entries.set(update.key, update.applyTo(entries.get(update.key)));
+  return entries;
+}
+
+function listSaleUpdates({ previous, next }: SaleChange): Update[] {
+  const previousIds = new Set(previous ? listLedgerEntries(previous).map(({ id }) => id) : []);
+  const newEntries = listLedgerEntries(next).filter(({ id }) => !previousIds.has(id));
+  const updates = newEntries.flatMap(listEntryUpdates);
+  if (next.closure) updates.push(createHistoryUpdate(next, next.closure.sequenceNo));
+  return updates;
+}
+
+function createHistoryUpdate(sale: Sale, sequenceNo: number): Update {
+  const key = getHistoryPageKey(Math.floor(sequenceNo / HISTORY_PAGE_SIZE));
+  return createUpdate<HistoryPage>(
+    key,
+    () => [],
+    (page) => {
+      page[sequenceNo % HISTORY_PAGE_SIZE] = createHistoryRow(sale);
+    },
+  );
+}
+
+function listEntryUpdates(entry: LedgerEntry): Update[] {
+  const entryTotals = getEntryTotals(entry);
+  const addEntry = (totals: Totals): void => addTotals(totals, entryTotals);
+  const updates = [
+    createUpdate(getLedgerKey(entry.ledgerId), createEmptyTotals, addEntry),
+    createUpdate(getMonthKey(getMonth(entry.at)), createEmptyTotals, addEntry),
+    createUpdate(getDayKey(getDay(entry.at)), createEmptyDayRecord, (day) => {
+      addEntry(day.totals);
+      const netMinor = getNetMinor(entryTotals);
+      const minute = getTimeOfDay(entry.at);
+      if (netMinor !== 0) day.netByMinute[minute] = (day.netByMinute[minute] ?? 0) + netMinor;
+      insertSorted(day.saleIds, Number(entry.sale.id));
+    }),
+  ];
+  return entry.kind === 'sale' ? [...updates, ...listProductUpdates(entry)] : updates;
+}
+
+function listProductUpdates({ sale, at }: LedgerEntry): Update[] {
+  return listProductTallies(sale).flatMap(([productKey, tally]) => {
+    const shardIndex = getShardIndex(productKey);
+    return [getDay(at), getMonth(at)].map((period) =>
+      createUpdate<ProductTotals>(
+        getProductTotalsKey(period, shardIndex),
+        () => ({}),
+        (totals) => addProductTally(totals, productKey, tally),
+      ),
+    );
+  });
+}
+
+function createUpdate<Value>(
+  key: string,
+  createEmpty: () => Value,
+  mutate: (value: Value) => void,
+): Update {
+  return {
+    key,
+    applyTo(storedValue) {
+      const value = (storedValue as Value | null) ?? createEmpty();
+      mutate(value);
+      return value;
+    },
+  };
+}
+
+function createEmptyDayRecord(): DayRecord {
+  return { totals: createEmptyTotals(), netByMinute: {}, saleIds: [] };
+}
+
+function insertSorted(values: number[], value: number): void {
+  const index = values.findLastIndex((other) => other <= value);
+  if (values[index] !== value) values.splice(index + 1, 0, value);
+}
+
+function getShardIndex(productKey: string): number {
+  let sum = 0;
+  for (let index = 0; index < productKey.length; index += 1) sum += productKey.charCodeAt(index);
+  return sum % PRODUCT_SHARD_COUNT;
+}
