@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../src/platform/interfaces';
 
-const MAX_BATCH_KEY_COUNT = 999;
+export const MAX_BATCH_KEY_COUNT = 999;
 
 function assertBatchSize(keyCount: number): void {
   if (keyCount > MAX_BATCH_KEY_COUNT) {

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { DevRoot } from './DevRoot';
+import { consumeLaunchOptions } from './simulator/launchOptions';
+import { startSimulator } from './simulator/Simulator';
+
+const launchOptions = consumeLaunchOptions();
+const pendingSimulator = startSimulator(launchOptions);
+
+function DevEntry(): ReactElement {
+  return (
+    <DevRoot pendingSimulator={pendingSimulator} isPanelHidden={launchOptions.panel === 'hidden'} />
+  );
+}
+
+registerRootComponent(DevEntry);
