@@ -61,8 +61,8 @@ export function DevPanel({
       {isOpen && (
         <ScrollView contentContainerStyle={styles.content}>
           <LoginsSection />
-          {isAppRunning && <TerminalSections simulator={simulator} />}
           <SharedItemsSection items={sharedItems} />
+          {isAppRunning && <TerminalSections simulator={simulator} />}
           <ResetSections simulator={simulator} />
         </ScrollView>
       )}

@@ -37,7 +37,7 @@ export function ResetSections({ simulator }: { simulator: Simulator }): ReactEle
 
   return (
     <>
-      <PanelSection title="Currency of the account and the next reset">
+      <PanelSection title="Account currency (kept by a reset)">
         {CURRENCIES.map((currency) => (
           <PanelButton
             key={currency}
