@@ -83,7 +83,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing, tones }) => ({
   container: { gap: 6 },
   button: {
     minHeight: sizes.button,
@@ -100,7 +100,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: colors.buttonDanger },
   text: {},
-  unavailable: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  unavailable: { backgroundColor: tones.neutral.tint, borderColor: 'transparent' },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

@@ -32,12 +32,13 @@ const DEFAULT_ICONS: Record<Tone, IconComponent> = {
 export function Notice({ tone = 'accent', icon, title, text, action }: NoticeProps): ReactElement {
   const { sizes, tones } = useTheme();
   const styles = useStyles();
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   const Icon = icon ?? DEFAULT_ICONS[tone];
   useAnnouncement([title, text].filter(Boolean).join('. '));
 
   return (
-    <View style={[styles.notice, { backgroundColor: tint, borderColor: applyOpacity(color, 0.3) }]}>
+    <View style={[styles.notice, { borderColor: applyOpacity(color, 0.4) }]}>
+      <View style={[styles.tint, { backgroundColor: applyOpacity(color, 0.08) }]} />
       <Icon size={sizes.icon} color={color} />
       <View style={styles.body}>
         <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.message}>
@@ -56,14 +57,17 @@ export function Notice({ tone = 'accent', icon, title, text, action }: NoticePro
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   notice: {
     flexDirection: 'row',
     gap: spacing.grid,
     padding: spacing.gap,
     borderRadius: radii.card,
     borderWidth: 1,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
+  tint: { position: 'absolute', inset: 0 },
   body: { flex: 1 },
   message: { gap: 2 },
   text: { fontSize: 14, lineHeight: 20 },

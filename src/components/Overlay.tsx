@@ -73,7 +73,13 @@ export function Overlay({
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.backdrop,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   fill: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter },

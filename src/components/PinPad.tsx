@@ -54,7 +54,7 @@ export function PinPad({
   return (
     <View style={styles.container}>
       <View style={styles.prompt}>
-        <AppText role="heading" variant="figure" align="center">
+        <AppText role="heading" aria-level={1} variant="figure" align="center">
           {title}
         </AppText>
         <Animated.View

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
@@ -8,6 +8,7 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Stays at the bottom, above the keyboard. Holds the main action. */
   footer?: ReactNode;
+  /** Without this, the border appears only when the body scrolls under the footer. */
   hasFooterBorder?: boolean;
   /** Pass false when the body holds its own virtualised list. */
   isScrollable?: boolean;
@@ -29,9 +30,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = isScrollable && contentHeight > viewportHeight + 1;
   const hasHeader = Boolean(title || leading || actions);
   const column = !isFullWidth && styles.column;
-  const body = [column, isPadded && styles.padded];
+  const body = [column, isPadded && styles.padded, isPadded && !hasHeader && styles.headerless];
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -55,6 +59,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, body]}
@@ -65,7 +71,13 @@ export function Screen({
           <View style={[styles.fill, body]}>{children}</View>
         )}
         {footer ? (
-          <View style={hasFooterBorder && styles.footerBorder}>
+          <View
+            style={[
+              styles.footerEdge,
+              hasFooterBorder && styles.footerInset,
+              (hasFooterBorder || isOverflowing) && styles.footerBorder,
+            ]}
+          >
             <View style={[styles.footer, column]}>{footer}</View>
           </View>
         ) : null}
@@ -79,12 +91,15 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   padded: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.gap },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.sm },
+  headerless: { paddingTop: spacing.gutter },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xs },
   footer: {
     gap: spacing.grid,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.gap,
   },
-  footerBorder: { borderTopWidth: 1, borderTopColor: colors.border, paddingTop: spacing.sm },
+  footerEdge: { borderTopWidth: 1, borderTopColor: 'transparent' },
+  footerInset: { paddingTop: spacing.xs },
+  footerBorder: { borderTopColor: colors.border },
 }));

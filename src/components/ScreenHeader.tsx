@@ -35,7 +35,7 @@ export function ScreenHeader({ title, leading, actions }: ScreenHeaderProps): Re
       )}
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="header" numberOfLines={2}>
+          <AppText role="heading" aria-level={1} variant="header" numberOfLines={2}>
             {title}
           </AppText>
         ) : null}

@@ -2,6 +2,6 @@
 export const logoGeometry = {
   size: 72,
   cornerRadius: 20,
-  strokeWidth: 5,
-  path: 'M19 25H39M29 25V49M41.5 35.5Q45.5 41 41.5 46.5M49 30Q57 41 49 52',
+  strokeWidth: 4.6,
+  path: 'M18.5 24.5H38.5M28.5 24.5V48.5M41.5 35Q45.5 40.5 41.5 46M49.5 29.5Q57.5 40.5 49.5 51.5',
 };
