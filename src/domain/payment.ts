@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { cardDetailsSchema, NO_CARD_DETAILS } from './card';
 import { amountMinorSchema, postingSchema, staffNoteSchema, timestampSchema } from './fields';
-import { MINUTE_MS, type Timestamp } from './timestamp';
+import { getAgeMs, MINUTE_MS, type Timestamp } from './timestamp';
 
 export const paymentMethodSchema = z.enum(['card', 'cash']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
@@ -10,9 +10,9 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = { card: 'Card', cash: 'Cash' };
 
 /** How long the provider keeps a checkout open. */
-export const CHECKOUT_DEADLINE_MS = 5 * MINUTE_MS;
+const CHECKOUT_DEADLINE_MS = 5 * MINUTE_MS;
 /** How long a payment or refund must be unresolved before a manager can abandon it. */
-export const ABANDON_DELAY_MS = 15 * MINUTE_MS;
+const ABANDON_DELAY_MS = 15 * MINUTE_MS;
 
 export const paymentSchema = cardDetailsSchema.extend({
   id: z.string(),
@@ -139,4 +139,13 @@ export function isPaymentBlocking(payment: Payment): boolean {
 /** The amount that went towards the sale. */
 export function getAppliedMinor(payment: Payment): number {
   return payment.status === 'approved' ? payment.amountMinor - payment.overpaidMinor : 0;
+}
+
+/** The absolute age is used so that setting the clock back cannot block a record indefinitely. */
+export function isOldEnoughToAbandon(createdAt: Timestamp, nowMs: number): boolean {
+  return Math.abs(getAgeMs(createdAt, nowMs)) >= ABANDON_DELAY_MS;
+}
+
+export function isWithinCheckoutDeadline(payment: Payment, nowMs: number): boolean {
+  return Math.abs(getAgeMs(payment.createdAt, nowMs)) < CHECKOUT_DEADLINE_MS;
 }

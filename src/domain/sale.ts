@@ -123,3 +123,22 @@ export function replacePayment(sale: Sale, payment: Payment): Sale {
     payments: sale.payments.map((other) => (other.id === payment.id ? payment : other)),
   };
 }
+
+/** Sets `refunds`. The status of a paid sale follows its refunded total. */
+export function replaceRefunds(sale: Sale, refunds: Refund[]): Sale {
+  const updatedSale = { ...sale, refunds };
+  if (sale.paidAt === null) return updatedSale;
+  const refundedMinor = getRefundedMinor(updatedSale);
+  if (refundedMinor === 0) return { ...updatedSale, status: 'paid' };
+  return {
+    ...updatedSale,
+    status: refundedMinor < sale.totalMinor ? 'partially_refunded' : 'refunded',
+  };
+}
+
+export function replaceRefund(sale: Sale, refund: Refund): Sale {
+  return replaceRefunds(
+    sale,
+    sale.refunds.map((other) => (other.id === refund.id ? refund : other)),
+  );
+}

@@ -1,0 +1,20 @@
+import type { Mutex } from 'async-mutex';
+
+import { createTimestamp, type Timestamp } from '../domain/timestamp';
+import type { Clock } from '../platform/interfaces';
+import type { Database } from '../storage/Database';
+import type { ShopStore } from '../storage/ShopState';
+import type { AppDependencies } from './AppDependencies';
+
+/** What every service is constructed with. */
+export interface ServiceContext extends AppDependencies {
+  database: Database;
+  store: ShopStore;
+  /** Held by `runTillOperation`. */
+  tillMutex: Mutex;
+}
+
+export function getCurrentTimestamp(clock: Clock): Timestamp {
+  const epochMs = clock.getEpochMs();
+  return createTimestamp(epochMs, clock.getUtcOffsetMinutes(epochMs));
+}

@@ -1,0 +1,42 @@
+import { Mutex } from 'async-mutex';
+
+import type { Unsubscribe } from '../platform/interfaces';
+import { Database } from '../storage/Database';
+import type { AppDependencies } from './AppDependencies';
+import { LookupService } from './payments/LookupService';
+import { TenderService } from './payments/TenderService';
+import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
+import { CartService } from './sales/CartService';
+import type { ServiceContext } from './ServiceContext';
+
+export interface Services {
+  context: ServiceContext;
+  cart: CartService;
+  tender: TenderService;
+  unresolvedPayments: UnresolvedPaymentService;
+  lookups: LookupService;
+}
+
+export function createServices(dependencies: AppDependencies): Services {
+  const database = new Database(dependencies.keyValueStore);
+  const context = { ...dependencies, database, store: database.store, tillMutex: new Mutex() };
+  const lookups = new LookupService(context);
+  return {
+    context,
+    cart: new CartService(context),
+    tender: new TenderService(context, lookups.paymentTracker),
+    unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
+    lookups,
+  };
+}
+
+/** Loads the shop and starts the background work. The returned function stops that work. */
+export async function startServices(services: Services): Promise<Unsubscribe> {
+  const { database, store, connectivity } = services.context;
+  await database.open();
+  const stopFunctions = [
+    connectivity.subscribe((isOnline) => store.setState({ isOnline })),
+    services.lookups.start(),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

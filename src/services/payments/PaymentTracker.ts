@@ -1,0 +1,198 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isWithinCheckoutDeadline, type Payment } from '../../domain/payment';
+import { DAY_MS, getAgeMs, MINUTE_MS, SECOND_MS } from '../../domain/timestamp';
+import type { TerminalError } from '../../terminal/TerminalService';
+import type { ServiceContext } from '../ServiceContext';
+import { CheckoutSession, type SendMode } from './CheckoutSession';
+import { commitPaymentEvent } from './paymentEvents';
+import { STOP_POLLING, type Poller, type PollOutcome } from './Poller';
+
+/** Short enough to show an approval within a second. */
+const LIVE_POLL_INTERVAL_MS = 750;
+const SEARCH_INTERVAL_MS = 5 * SECOND_MS;
+const BACKGROUND_POLL_INTERVAL_MS = 15 * SECOND_MS;
+const UPDATE_TIMEOUT_MS = 120 * SECOND_MS;
+const LATE_APPROVAL_WINDOW_MS = 10 * MINUTE_MS;
+const CHECKOUT_RETENTION_MS = 30 * DAY_MS;
+
+/** The latest lookup of the payment on screen. */
+export interface LookupStatus {
+  checkedAtMonotonicMs: number | null;
+  error: TerminalError | null;
+}
+
+const NO_LOOKUP: LookupStatus = { checkedAtMonotonicMs: null, error: null };
+
+interface TrackedPayment {
+  session: CheckoutSession;
+  requestedSend: SendMode;
+  /** `Payment.updatedAt` as last observed, and the monotonic time of that update. */
+  updatedAt: string;
+  updatedAtMonotonicMs: number;
+}
+
+/** Follows each card payment until its outcome is final, whichever screen is showing. */
+export class PaymentTracker {
+  readonly lookupStore: StoreApi<LookupStatus> = createStore(() => NO_LOOKUP);
+  private readonly trackedPayments = new Map<string, TrackedPayment>();
+  private attendedPaymentId: string | null = null;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly poller: Poller,
+  ) {}
+
+  /** Sends the checkout request of a payment that is already stored. */
+  send(payment: Payment, sendMode: 'first' | 'resend'): Promise<PollOutcome> {
+    this.getTracked(payment).requestedSend = sendMode;
+    return this.lookUp(payment);
+  }
+
+  lookUp({ id }: Payment): Promise<PollOutcome> {
+    return this.poller.pollNow(id, () => this.poll(id));
+  }
+
+  /** `recent` omits cancellations whose polling window has passed. */
+  async lookUpAll(scope: 'recent' | 'all'): Promise<void> {
+    const payments = this.listTrackablePayments().filter(
+      (payment) =>
+        scope === 'all' ||
+        payment.resolution === 'unresolved' ||
+        this.isInLateApprovalWindow(payment),
+    );
+    await Promise.all(payments.map((payment) => this.lookUp(payment)));
+  }
+
+  /**
+   * Declares that the cashier is watching this payment, until the returned function is called.
+   * A resend can create the checkout, so it is safe only while the customer is still there.
+   */
+  attend(paymentId: string): () => void {
+    this.attendedPaymentId = paymentId;
+    this.lookupStore.setState(NO_LOOKUP);
+    return () => {
+      if (this.attendedPaymentId === paymentId) this.attendedPaymentId = null;
+    };
+  }
+
+  private async poll(paymentId: string): Promise<PollOutcome> {
+    const payment = this.findTrackablePayment(paymentId);
+    if (!payment) {
+      this.trackedPayments.delete(paymentId);
+      return STOP_POLLING;
+    }
+    const { business } = this.context.store.getState();
+    if (!business?.linkedAt || business.accountRef !== payment.accountRef)
+      return this.suspendUntilRelink(payment);
+
+    if (this.getMsSinceUpdate(payment) >= UPDATE_TIMEOUT_MS) {
+      await commitPaymentEvent(this.context, payment, { type: 'update_timed_out' });
+    }
+    const error = await this.getTracked(payment).session.synchronise(
+      payment,
+      this.takeSendMode(payment),
+    );
+    if (paymentId === this.attendedPaymentId) {
+      this.lookupStore.setState({
+        checkedAtMonotonicMs: this.context.clock.getMonotonicMs(),
+        error,
+      });
+    }
+    if (error?.kind === 'unknown') return { next: 'back_off', minimumDelayMs: error.retryAfterMs };
+
+    await this.expireIfNotRetained(payment);
+    return error && payment.resolution === 'unresolved'
+      ? { next: 'back_off' }
+      : this.getNextPoll(paymentId);
+  }
+
+  private async suspendUntilRelink(payment: Payment): Promise<PollOutcome> {
+    await commitPaymentEvent(this.context, payment, { type: 'request_failed' });
+    await this.expireIfNotRetained(payment);
+    return STOP_POLLING;
+  }
+
+  private async expireIfNotRetained(payment: Payment): Promise<void> {
+    if (getAgeMs(payment.createdAt, this.context.clock.getEpochMs()) < CHECKOUT_RETENTION_MS)
+      return;
+    await commitPaymentEvent(this.context, payment, { type: 'retention_expired' });
+  }
+
+  private takeSendMode(payment: Payment): SendMode {
+    const tracked = this.getTracked(payment);
+    const { requestedSend } = tracked;
+    tracked.requestedSend = 'none';
+    if (payment.resolution !== 'unresolved' || payment.isCancelRequested) return 'none';
+    if (requestedSend !== 'none') return requestedSend;
+
+    const isResendSafe =
+      payment.id === this.attendedPaymentId &&
+      isWithinCheckoutDeadline(payment, this.context.clock.getEpochMs());
+    return payment.checkoutRef === null && isResendSafe ? 'resend' : 'none';
+  }
+
+  private getNextPoll(paymentId: string): PollOutcome {
+    const payment = this.findTrackablePayment(paymentId);
+    if (
+      !payment ||
+      (payment.resolution === 'provisional' && !this.isInLateApprovalWindow(payment))
+    ) {
+      this.trackedPayments.delete(paymentId);
+      return STOP_POLLING;
+    }
+    // This also records the time of any update that the lookup made.
+    const isRecent = this.getMsSinceUpdate(payment) < UPDATE_TIMEOUT_MS;
+    if (payment.resolution === 'provisional')
+      return { next: 'repeat', delayMs: BACKGROUND_POLL_INTERVAL_MS };
+    if (payment.checkoutRef === null) return { next: 'repeat', delayMs: SEARCH_INTERVAL_MS };
+
+    const isLive =
+      paymentId === this.attendedPaymentId ||
+      (isRecent && isWithinCheckoutDeadline(payment, this.context.clock.getEpochMs()));
+    return {
+      next: 'repeat',
+      delayMs: isLive ? LIVE_POLL_INTERVAL_MS : BACKGROUND_POLL_INTERVAL_MS,
+    };
+  }
+
+  private isInLateApprovalWindow(payment: Payment): boolean {
+    return this.getMsSinceUpdate(payment) < LATE_APPROVAL_WINDOW_MS;
+  }
+
+  /** Uses the monotonic clock from the first observation of each update. */
+  private getMsSinceUpdate(payment: Payment): number {
+    const tracked = this.getTracked(payment);
+    const nowMs = this.context.clock.getMonotonicMs();
+    if (tracked.updatedAt !== payment.updatedAt) {
+      tracked.updatedAt = payment.updatedAt;
+      tracked.updatedAtMonotonicMs = nowMs;
+    }
+    return nowMs - tracked.updatedAtMonotonicMs;
+  }
+
+  private getTracked(payment: Payment): TrackedPayment {
+    const { clock } = this.context;
+    const { id, saleId, updatedAt } = payment;
+    const tracked = this.trackedPayments.get(id) ?? {
+      session: new CheckoutSession(this.context, { id, saleId }),
+      requestedSend: 'none',
+      updatedAt,
+      updatedAtMonotonicMs:
+        clock.getMonotonicMs() - Math.max(0, getAgeMs(updatedAt, clock.getEpochMs())),
+    };
+    this.trackedPayments.set(id, tracked);
+    return tracked;
+  }
+
+  private findTrackablePayment(paymentId: string): Payment | undefined {
+    return this.listTrackablePayments().find(({ id }) => id === paymentId);
+  }
+
+  private listTrackablePayments(): Payment[] {
+    const { activeSales } = this.context.store.getState();
+    return activeSales.flatMap(({ payments }) =>
+      payments.filter(({ resolution }) => resolution !== 'final'),
+    );
+  }
+}

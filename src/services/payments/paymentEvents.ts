@@ -1,0 +1,49 @@
+import type { Payment } from '../../domain/payment';
+import { transitionPayment, type PaymentEvent } from '../../domain/paymentTransition';
+import { replacePayment } from '../../domain/sale';
+import { recordApproval } from '../../domain/settlement';
+import type { Terminal } from '../../domain/terminal';
+import type { Timestamp } from '../../domain/timestamp';
+import type { Transaction } from '../../storage/Transaction';
+import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
+
+/** Applies `event` to the stored payment and commits its effect on the sale. */
+export function commitPaymentEvent(
+  context: ServiceContext,
+  { saleId, id: paymentId }: Pick<Payment, 'saleId' | 'id'>,
+  event: PaymentEvent,
+): Promise<Payment> {
+  return context.database.transact(async (transaction) => {
+    const now = getCurrentTimestamp(context.clock);
+    const sale = await transaction.getSale(saleId);
+    const previous = sale.payments.find(({ id }) => id === paymentId);
+    if (!previous) throw new Error(`Sale ${saleId} has no payment ${paymentId}.`);
+
+    const payment = transitionPayment(previous, event, now);
+    if (payment === previous) return payment;
+    if (payment.status === 'approved') {
+      const posting = transaction.createPosting(now, payment.shiftId);
+      transaction.saveSale(recordApproval(sale, payment, posting, transaction));
+    } else {
+      transaction.saveSale(replacePayment(sale, payment));
+    }
+    if (payment.status === 'waiting' || payment.status === 'approved') {
+      stageTerminalContact(transaction, payment.terminalId, now);
+    }
+    return payment;
+  });
+}
+
+function stageTerminalContact(
+  transaction: Transaction,
+  terminalId: string | null,
+  now: Timestamp,
+): void {
+  const { terminals } = transaction.state;
+  const terminal = terminals.find(({ id, status }) => id === terminalId && status !== 'unpaired');
+  if (!terminal) return;
+  const seenTerminal: Terminal = { ...terminal, status: 'paired', lastSeenAt: now };
+  transaction.saveRecords({
+    terminals: terminals.map((other) => (other === terminal ? seenTerminal : other)),
+  });
+}
