@@ -16,6 +16,8 @@ const HOUR_MS = 3_600_000;
 /** Square advises a weekly refresh. An access token lasts 30 days. */
 const REFRESH_AGE_MS = 7 * 24 * HOUR_MS;
 const EARLY_REFRESH_INTERVAL_MS = HOUR_MS;
+/** The second attempt can use a token that another call obtained and that has since lapsed. */
+const MAX_ATTEMPT_COUNT = 3;
 
 type TokenGrant =
   | { grant_type: 'authorization_code'; code: string; code_verifier: string; redirect_uri: string }
@@ -36,18 +38,21 @@ export class SquareSession implements SquareClient {
   async sendRequest<Value>(request: SquareRequest<Value>): Promise<TerminalResult<Value>> {
     const loaded = await this.storeMutex.runExclusive(() => this.store.loadCredentials());
     if (!loaded.ok) return loaded;
-    const credentials = await this.refreshEarlyIfDue(loaded.value);
+    let credentials = await this.refreshEarlyIfDue(loaded.value);
 
-    const result = await sendHttpRequest(this.dependencies, request, credentials.accessToken);
-    if (result.ok || result.error.code !== 'unauthorised') return result;
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      const result = await sendHttpRequest(this.dependencies, request, credentials.accessToken);
+      const isTokenRejected = !result.ok && result.error.code === 'unauthorised';
+      if (!isTokenRejected || attemptCount === MAX_ATTEMPT_COUNT) return result;
 
-    // Square rejected the request before acting on it, so one repeat is safe.
-    const refreshed = await this.refreshCredentials(credentials);
-    if (!refreshed.ok) return refreshed;
-    if (refreshed.value.merchantId !== credentials.merchantId) {
-      return createRejection('different_account');
+      // Square rejected the request before acting on it, so a repeat is safe.
+      const refreshed = await this.refreshCredentials(credentials);
+      if (!refreshed.ok) return refreshed;
+      if (refreshed.value.merchantId !== credentials.merchantId) {
+        return createRejection('different_account');
+      }
+      credentials = refreshed.value;
     }
-    return sendHttpRequest(this.dependencies, request, refreshed.value.accessToken);
   }
 
   async obtainCredentials(grant: TokenGrant): Promise<TerminalResult<Credentials>> {
