@@ -2,13 +2,27 @@ import { BEHAVIOUR_VALUES, DAY_MS } from './mock/MockState';
 import { getError, getValue } from './resultAssertions';
 import { createLinkedHarness } from './squareHarness';
 
+const RESPONSE_DELAY_MS = 1_000;
+
 describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
   'token refresh when the previous access token is %s',
   (previousAccessToken) => {
     const setUp = async () => {
       const harness = await createLinkedHarness({ previousAccessToken });
       const countRefreshes = () => harness.mock.listRequests('obtainToken').length - 1;
-      return { ...harness, countRefreshes };
+      const createDelayedService = (delayedPath: string) =>
+        harness.createService({
+          fetch: async (url, init) => {
+            const response = await harness.mock.fetch(url, init);
+            if (url.endsWith(delayedPath)) {
+              await new Promise<void>((resolve) =>
+                harness.clock.startTimer(RESPONSE_DELAY_MS, resolve),
+              );
+            }
+            return response;
+          },
+        });
+      return { ...harness, countRefreshes, createDelayedService };
     };
 
     it('waits until the token is a week old', async () => {
@@ -109,11 +123,28 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect((await createService().listLocations()).ok).toBe(true);
     });
 
-    it('does not restore tokens that were unlinked during a refresh', async () => {
-      const { service, clock, secureStorage } = await setUp();
-      await clock.advanceBy(8 * DAY_MS);
+    it('does not refresh again for a rejection that arrives after the refresh', async () => {
+      const { createDelayedService, mock, clock, countRefreshes } = await setUp();
+      const service = createDelayedService('/v2/devices');
+      mock.oauth.expireAccessTokens();
 
-      await Promise.all([service.listLocations(), service.unlinkAccount()]);
+      const delayedResult = service.getTerminalStatus('any');
+      await service.listLocations();
+      await clock.advanceBy(2 * RESPONSE_DELAY_MS);
+
+      expect((await delayedResult).ok).toBe(true);
+      expect(countRefreshes()).toBe(1);
+    });
+
+    it('does not restore tokens that were unlinked during a refresh', async () => {
+      const { createDelayedService, mock, clock, secureStorage } = await setUp();
+      const service = createDelayedService('/oauth2/token');
+      mock.oauth.expireAccessTokens();
+      void service.listLocations();
+      await clock.advanceBy(RESPONSE_DELAY_MS / 2);
+
+      void service.unlinkAccount();
+      await clock.advanceBy(RESPONSE_DELAY_MS);
 
       expect(secureStorage.values.size).toBe(0);
     });

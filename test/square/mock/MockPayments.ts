@@ -9,7 +9,7 @@ import {
 } from './protocol';
 import type { Money, PaymentRecord, RefundRecord } from './records';
 
-export const LIST_PAYMENTS_DELAY_MS = 1_000;
+const LIST_PAYMENTS_DELAY_MS = 1_000;
 const MAX_REFUND_COUNT = 20;
 
 export interface RefundRequestBody {
