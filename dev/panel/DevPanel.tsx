@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { SAMPLE_STAFF } from '../sampleShop/seedSampleShop';
+import { SAMPLE_STAFF } from '../sampleShop/sampleRecords';
 import type { Simulator } from '../simulator/Simulator';
 import { panelColors, panelText } from './panelTheme';
 import { SharedItemsSection } from './SharedItemsSection';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SAMPLE_RECOVERY_CODE, SAMPLE_STAFF } from '../sampleShop/seedSampleShop';
+import { SAMPLE_RECOVERY_CODE, SAMPLE_STAFF } from '../sampleShop/sampleRecords';
 import type { Simulator } from '../simulator/Simulator';
 import { PanelButton, PanelSection } from './PanelControls';
 import { panelText } from './panelTheme';

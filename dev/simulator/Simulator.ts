@@ -20,7 +20,7 @@ declare global {
   var tillwayDev: Simulator;
 }
 
-type ResetOptions = Pick<LaunchOptions, 'shop' | 'currency' | 'saleCount' | 'productCount'>;
+type ResetOptions = Omit<LaunchOptions, 'time' | 'panel'>;
 
 interface SimulatorStatus {
   /** Null during a reset, and after one that failed. */
@@ -130,7 +130,11 @@ export class Simulator {
     const memoryStore = new MemoryKeyValueStore();
     await seedSampleShop(this.createDependencies(memoryStore), this.terminal, {
       ...options,
-      onProgress: (fraction) => this.showProgress('Ringing up sample sales', fraction),
+      onProgress: (fraction) => {
+        this.showProgress('Ringing up sample sales', fraction);
+        // Lets the progress text paint.
+        return new Promise((resolve) => setTimeout(resolve));
+      },
     });
     const entries = [...memoryStore.values];
     for (let index = 0; index < entries.length; index += MAX_BATCH_KEY_COUNT) {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 const launchOptionsSchema = z.object({
   shop: z.enum(['sample', 'fresh']).optional(),
   currency: z.string().length(3).optional(),
+  appearance: z.enum(['dark', 'light', 'system']).optional(),
   saleCount: z.coerce.number().int().min(0).optional(),
   productCount: z.coerce.number().int().min(0).optional(),
   /** The clock's starting time, in ISO 8601. */

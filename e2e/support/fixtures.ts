@@ -63,7 +63,11 @@ export const test = baseTest.extend<Fixtures>({
 
   openApp: ({ page }, provide) =>
     provide(async ({ isPanelVisible, ...options } = {}) => {
-      const parameters = new URLSearchParams({ shop: 'sample', time: DEFAULT_TIME });
+      const parameters = new URLSearchParams({
+        shop: 'sample',
+        appearance: 'system',
+        time: DEFAULT_TIME,
+      });
       for (const [name, value] of Object.entries(options)) parameters.set(name, String(value));
       if (!isPanelVisible) parameters.set('panel', 'hidden');
       await page.goto(`/?${parameters}`);

@@ -3,6 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { Unsubscribe } from '../platform/interfaces';
 import { Database } from '../storage/Database';
 import type { AppDependencies } from './AppDependencies';
+import { SessionService } from './auth/SessionService';
+import { DocumentService } from './DocumentService';
 import { LookupService } from './payments/LookupService';
 import { TenderService } from './payments/TenderService';
 import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
@@ -11,6 +13,8 @@ import type { ServiceContext } from './ServiceContext';
 
 export interface Services {
   context: ServiceContext;
+  session: SessionService;
+  documents: DocumentService;
   cart: CartService;
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
@@ -23,6 +27,8 @@ export function createServices(dependencies: AppDependencies): Services {
   const lookups = new LookupService(context);
   return {
     context,
+    session: new SessionService(context),
+    documents: new DocumentService(context),
     cart: new CartService(context),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),

@@ -19,6 +19,7 @@ export class LookupService {
   /** Looks up outstanding work now, on reconnect, on foreground and after each link. */
   start(): Unsubscribe {
     const { store, lifecycle } = this.context;
+    this.poller.start();
     const unsubscribeFromStore = store.subscribe((state, previousState) => {
       const linkedAt = state.business?.linkedAt;
       if (linkedAt && linkedAt !== previousState.business?.linkedAt) void this.lookUpAll('all');

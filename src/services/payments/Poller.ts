@@ -53,6 +53,10 @@ export class Poller {
     return task.queuedRun;
   }
 
+  start(): void {
+    this.isStopped = false;
+  }
+
   stop(): void {
     this.isStopped = true;
     for (const task of this.tasks.values()) task.cancelTimer?.();

@@ -1,0 +1,61 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Routes carry ids, never records. An editor without an id creates a record. */
+export type RouteParameters = {
+  // Setup
+  Welcome: undefined;
+  Restore: undefined;
+  LinkAccount: undefined;
+  PairTerminal: undefined;
+
+  // Sign-in
+  PinLogin: undefined;
+
+  // Selling
+  Sell: undefined;
+  OpenSales: undefined;
+
+  // Payment
+  Payment: undefined;
+  Cash: { amountMinor?: number } | undefined;
+  Split: undefined;
+  Receipt: { saleId: string };
+
+  // History and refunds
+  History: undefined;
+  SaleDetail: { saleId: string };
+  Attention: undefined;
+
+  // Menu and shifts
+  Menu: undefined;
+  OpenShift: undefined;
+  Shifts: undefined;
+
+  // Reports
+  Reports: undefined;
+
+  // Catalogue
+  Catalogue: undefined;
+  ProductEditor: { productId?: string } | undefined;
+
+  // Settings
+  Settings: undefined;
+  Backup: undefined;
+  Terminals: undefined;
+  Account: undefined;
+
+  // Staff and help
+  Staff: undefined;
+  Help: undefined;
+  About: undefined;
+  Privacy: undefined;
+};
+
+export type RouteName = keyof RouteParameters;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParameters, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParameters {}
+  }
+}

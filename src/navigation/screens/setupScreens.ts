@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export const SETUP_SCREENS: ScreenDefinitions = {};
