@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Unsubscribe } from '../platform/interfaces';
 import { Database } from '../storage/Database';
+import { PairedTerminalService } from './account/PairedTerminalService';
 import type { AppDependencies } from './AppDependencies';
 import { SessionService } from './auth/SessionService';
 import { DocumentService } from './DocumentService';
@@ -19,6 +20,7 @@ export interface Services {
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
   lookups: LookupService;
+  terminals: PairedTerminalService;
 }
 
 export function createServices(dependencies: AppDependencies): Services {
@@ -33,6 +35,7 @@ export function createServices(dependencies: AppDependencies): Services {
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
     lookups,
+    terminals: new PairedTerminalService(context),
   };
 }
 
