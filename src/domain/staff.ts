@@ -24,3 +24,8 @@ export type Staff = z.infer<typeof staffSchema>;
 export function getStaffName(staff: readonly Staff[], staffId: string): string {
   return staff.find(({ id }) => id === staffId)?.name ?? 'Unknown';
 }
+
+export const ROLE_LABELS: Record<Staff['role'], string> = {
+  manager: 'Manager',
+  cashier: 'Cashier',
+};

@@ -1,5 +1,19 @@
+import { RECOVERY_CODE_LENGTH } from '../domain/pinPolicy';
 import type { Credential } from '../domain/staff';
 import type { CryptoProvider } from '../platform/interfaces';
+
+/** The largest multiple of 10 that fits in a byte. Bytes from here up would favour digits 0 to 5. */
+const UNBIASED_BYTE_LIMIT = 250;
+
+export function createRecoveryCode(crypto: CryptoProvider): string {
+  let code = '';
+  while (code.length < RECOVERY_CODE_LENGTH) {
+    for (const byte of crypto.getRandomBytes(RECOVERY_CODE_LENGTH - code.length)) {
+      if (byte < UNBIASED_BYTE_LIMIT) code += String(byte % 10);
+    }
+  }
+  return code;
+}
 
 export async function createCredential(
   crypto: CryptoProvider,

@@ -1,3 +1,6 @@
+import { PinLoginScreen } from '../../screens/auth/PinLoginScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
-export const LOCKED_SCREENS: ScreenDefinitions = {};
+export const LOCKED_SCREENS: ScreenDefinitions = {
+  PinLogin: { component: PinLoginScreen },
+};
