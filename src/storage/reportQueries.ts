@@ -1,0 +1,50 @@
+import { createRange } from '../domain/collections';
+import { listDays, splitIntoMonthsAndDays, type DayRange } from '../domain/dayRange';
+import { addProductTally, type ProductTotals } from '../domain/productTotals';
+import type { Day } from '../domain/timestamp';
+import { sumTotals, type Totals } from '../domain/totals';
+import { PRODUCT_SHARD_COUNT, type DayRecord } from './derivedData';
+import type { JsonStore } from './JsonStore';
+import { getDayKey, getMonthKey, getProductTotalsKey } from './keys';
+
+/** Returns the days of `range` that have a ledger entry, in ascending order. */
+export async function readDayRecords(
+  jsonStore: JsonStore,
+  range: DayRange,
+): Promise<Map<Day, DayRecord>> {
+  const days = listDays(range);
+  const records = await jsonStore.readDerived<DayRecord>(days.map(getDayKey));
+  const recordsByDay = new Map<Day, DayRecord>();
+  days.forEach((day, index) => {
+    const record = records[index];
+    if (record) recordsByDay.set(day, record);
+  });
+  return recordsByDay;
+}
+
+/** Reads one value for each whole month of `range`, and one for each remaining day. */
+export async function readRangeTotals(jsonStore: JsonStore, range: DayRange): Promise<Totals> {
+  const { months, days } = splitIntoMonthsAndDays(range);
+  const monthTotals = await jsonStore.readDerived<Totals>(months.map(getMonthKey));
+  const dayRecords = await jsonStore.readDerived<DayRecord>(days.map(getDayKey));
+  const addends = [...monthTotals, ...dayRecords.map((record) => record?.totals ?? null)];
+  return sumTotals(addends.filter((totals) => totals !== null));
+}
+
+/** A product is always in the same shard, so each shard can be summed and ranked on its own. */
+export const PRODUCT_SHARD_INDEXES: readonly number[] = createRange(0, PRODUCT_SHARD_COUNT);
+
+/** `periods` holds months and days that do not overlap. */
+export async function readProductShard(
+  jsonStore: JsonStore,
+  periods: readonly string[],
+  shardIndex: number,
+): Promise<ProductTotals> {
+  const keys = periods.map((period) => getProductTotalsKey(period, shardIndex));
+  const sum: ProductTotals = {};
+  for (const totals of await jsonStore.readDerived<ProductTotals>(keys)) {
+    for (const [productKey, tally] of Object.entries(totals ?? {}))
+      addProductTally(sum, productKey, tally);
+  }
+  return sum;
+}
