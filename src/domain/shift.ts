@@ -26,3 +26,18 @@ export type Shift = z.infer<typeof shiftSchema>;
 export function isShiftMember(shift: Shift, staffId: string): boolean {
   return shift.staffId === staffId || shift.joinedStaffIds.includes(staffId);
 }
+
+export const cashAmountSchema = z.int('Enter an amount.').nonnegative('Enter an amount.');
+
+export function createShift(
+  fields: Pick<Shift, 'id' | 'staffId' | 'openedAt' | 'openingCashMinor'>,
+): Shift {
+  return {
+    ...fields,
+    joinedStaffIds: [],
+    status: 'open',
+    closedAt: null,
+    countedCashMinor: null,
+    cashMovements: [],
+  };
+}

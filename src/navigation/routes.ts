@@ -30,6 +30,9 @@ export type RouteParameters = {
   Menu: undefined;
   OpenShift: undefined;
   Shifts: undefined;
+  CashMovement: { shiftId: string };
+  CloseShift: { shiftId: string };
+  ShiftReport: { shiftId: string; isJustClosed?: boolean };
 
   // Reports
   Reports: undefined;

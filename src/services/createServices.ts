@@ -11,12 +11,14 @@ import { TenderService } from './payments/TenderService';
 import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
 import { CartService } from './sales/CartService';
 import type { ServiceContext } from './ServiceContext';
+import { ShiftService } from './shifts/ShiftService';
 
 export interface Services {
   context: ServiceContext;
   session: SessionService;
   documents: DocumentService;
   cart: CartService;
+  shifts: ShiftService;
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
   lookups: LookupService;
@@ -32,6 +34,7 @@ export function createServices(dependencies: AppDependencies): Services {
     session: new SessionService(context),
     documents: new DocumentService(context),
     cart: new CartService(context),
+    shifts: new ShiftService(context),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
     lookups,

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+
+import { AmountEntry } from '../../components/AmountEntry';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { HeaderAction } from '../../components/HeaderAction';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { isShiftMember, type Shift } from '../../domain/shift';
+import { getStaffName } from '../../domain/staff';
+import { getFirstName } from '../../domain/text';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+import { useCurrency, useIsManager, useShop, useToday } from '../../state/useShop';
+import { useBackButton } from '../shared/useBackButton';
+import { formatShiftTime } from './shiftLabels';
+
+export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): ReactElement {
+  const { session, shifts } = useServices();
+  const currency = useCurrency();
+  const isManager = useIsManager();
+  const backButton = useBackButton();
+  const staffId = useShop((state) => state.session?.staffId ?? '');
+  const openShifts = useShop((state) => state.openShifts);
+  const joinableShifts = openShifts.filter((shift) => !isShiftMember(shift, staffId));
+  const [floatMinor, setFloatMinor] = useState(0);
+  const isFirstRoute = !navigation.canGoBack();
+
+  function leaveScreen(): void {
+    if (isFirstRoute) navigation.replace('Sell');
+    else navigation.goBack();
+  }
+  const enter = useAction((enterShift: () => Promise<Shift>) => enterShift().then(leaveScreen));
+
+  return (
+    <Screen
+      title="Start your shift"
+      leading={isFirstRoute ? undefined : backButton}
+      actions={<HeaderAction label="Switch user" onPress={() => session.lock()} />}
+      footer={
+        <>
+          {enter.errorMessage && <Notice tone="danger" text={enter.errorMessage} />}
+          <ButtonRow layout="wideLast">
+            {isManager && isFirstRoute && (
+              <Button variant="secondary" label="Skip for now" onPress={leaveScreen} />
+            )}
+            <Button
+              label="Open shift"
+              isLoading={enter.isRunning}
+              onPress={() => enter.run(() => shifts.openShift(floatMinor))}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {joinableShifts.length > 0 && (
+        <Card isDivided title="Sharing a cash drawer?">
+          {joinableShifts.map((shift) => (
+            <JoinShiftRow
+              key={shift.id}
+              shift={shift}
+              onJoin={() => enter.run(() => shifts.joinShift(shift.id))}
+            />
+          ))}
+        </Card>
+      )}
+      <AmountEntry
+        caption={joinableShifts.length > 0 ? 'Or open your own, with a float of' : 'Opening float'}
+        currency={currency}
+        valueMinor={floatMinor}
+        onChange={setFloatMinor}
+      >
+        <AppText variant="meta" tone="secondary" align="center">
+          The cash in the drawer now. Leave it at zero if there is none.
+        </AppText>
+      </AmountEntry>
+    </Screen>
+  );
+}
+
+function JoinShiftRow({ shift, onJoin }: { shift: Shift; onJoin: () => void }): ReactElement {
+  const name = useShop(({ staff }) => getStaffName(staff, shift.staffId));
+  const today = useToday();
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={`Join ${getFirstName(name)}’s shift`}
+      titleTone="accent"
+      subtitle={`Open since ${formatShiftTime(shift.openedAt, today)}`}
+      hasChevron
+      onPress={onJoin}
+    />
+  );
+}
