@@ -9,6 +9,7 @@ import { DocumentService } from './DocumentService';
 import { LookupService } from './payments/LookupService';
 import { TenderService } from './payments/TenderService';
 import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
+import { RefundService } from './refunds/RefundService';
 import { CartService } from './sales/CartService';
 import type { ServiceContext } from './ServiceContext';
 import { ShiftService } from './shifts/ShiftService';
@@ -22,6 +23,7 @@ export interface Services {
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
   lookups: LookupService;
+  refunds: RefundService;
   terminals: PairedTerminalService;
 }
 
@@ -38,6 +40,7 @@ export function createServices(dependencies: AppDependencies): Services {
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
     lookups,
+    refunds: new RefundService(context, lookups.refundTracker),
     terminals: new PairedTerminalService(context),
   };
 }
