@@ -13,6 +13,7 @@ export type RouteParameters = {
 
   // Selling
   Sell: undefined;
+  Cart: undefined;
   OpenSales: undefined;
 
   // Payment

@@ -1,3 +1,4 @@
+import { SellScreen } from '../../screens/sell/SellScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
-export const SELLING_SCREENS: ScreenDefinitions = {};
+export const SELLING_SCREENS: ScreenDefinitions = { Sell: { component: SellScreen } };

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/shallow';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
+import { getDueMinor } from '../../domain/sale';
+import { findCartChargeRefusal } from '../../services/payments/TenderService';
+import { useFormatMoney, useShop } from '../../state/useShop';
+import { ChargeRefusalRow } from './ChargeRefusalRow';
+import { useCheckout, useShiftGuard } from './useCheckout';
+import { useOpenCart } from './useOpenCart';
+
+/** Cash and Charge. With an empty cart both are disabled, and the parent shows the reason. */
+export function CheckoutActions(): ReactElement {
+  const navigation = useNavigation();
+  const formatMoney = useFormatMoney();
+  const cart = useOpenCart();
+  const refusal = useShop(useShallow((state) => findCartChargeRefusal(state)));
+  const checkout = useCheckout();
+  const runInShift = useShiftGuard();
+  const isFree = cart?.totalMinor === 0;
+
+  return (
+    <>
+      {checkout.errorMessage ? <Notice tone="danger" text={checkout.errorMessage} /> : null}
+      {cart && refusal && !isFree && <ChargeRefusalRow refusal={refusal} />}
+      {isFree ? (
+        <Button
+          label="Complete sale"
+          icon={Check}
+          isLoading={checkout.isRunning}
+          onPress={checkout.completeFreeSale}
+        />
+      ) : (
+        <ButtonRow layout="wideLast">
+          <Button
+            label="Cash"
+            icon={Banknote}
+            variant="secondary"
+            isDisabled={!cart || checkout.isRunning}
+            onPress={() => runInShift(() => navigation.navigate('Cash'))}
+          />
+          <Button
+            label={cart ? `Charge ${formatMoney(getDueMinor(cart))}` : 'Charge'}
+            icon={CreditCard}
+            isDisabled={refusal !== null}
+            isLoading={checkout.isRunning}
+            onPress={checkout.chargeCard}
+          />
+        </ButtonRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AmountEntry } from '../../components/AmountEntry';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../state/ServicesProvider';
+import { useBusiness, useIsManager, useShop } from '../../state/useShop';
+import { createStyles } from '../../theme/createStyles';
+import { ItemNameField } from './ItemNameField';
+import type { ApplyEdit } from './useCartEditor';
+
+/** Replaces the grid when no product is on sale, so that the shop can still take money. */
+export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactElement {
+  const styles = useStyles();
+  const { cart } = useServices();
+  const { currency, defaultTaxRatePct } = useBusiness();
+  const [amountMinor, setAmountMinor] = useState(0);
+  const [name, setName] = useState('');
+
+  function addAmount(): void {
+    const item = { amountMinor, name, taxRatePct: defaultTaxRatePct };
+    if (!applyEdit(() => cart.addCustomAmount(item))) return;
+    setAmountMinor(0);
+    setName('');
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Card isDivided>
+        <CataloguePrompt />
+      </Card>
+      <AmountEntry
+        caption="Custom amount"
+        currency={currency}
+        valueMinor={amountMinor}
+        onChange={setAmountMinor}
+      >
+        <View style={styles.nameRow}>
+          <View style={styles.name}>
+            <ItemNameField name={name} onChange={setName} />
+          </View>
+          <Button
+            label="Add to sale"
+            icon={Plus}
+            variant="secondary"
+            isCompact
+            isDisabled={amountMinor === 0}
+            onPress={addAmount}
+          />
+        </View>
+      </AmountEntry>
+    </ScrollView>
+  );
+}
+
+function CataloguePrompt(): ReactElement {
+  const navigation = useNavigation();
+  const isManager = useIsManager();
+  const hasInactiveProducts = useShop(({ products }) => products.length > 0);
+
+  if (!isManager) {
+    return (
+      <ListRow
+        icon={PackagePlus}
+        iconTone="neutral"
+        title="No products yet"
+        subtitle="Type an amount to sell. A manager can add products."
+      />
+    );
+  }
+  const title = hasInactiveProducts ? 'Put a product on sale' : 'Add your first product';
+  return (
+    <ListRow
+      icon={PackagePlus}
+      title={title}
+      accessibilityLabel={title}
+      subtitle="Or type an amount to sell now."
+      hasChevron
+      onPress={() => navigation.navigate(hasInactiveProducts ? 'Catalogue' : 'ProductEditor')}
+    />
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.gap,
+  },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid },
+  name: { flex: 1 },
+}));
