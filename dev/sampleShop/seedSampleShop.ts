@@ -54,6 +54,7 @@ export async function seedSampleShop(
   const tradingDays = createTradingDays({ saleCount, salesPerDay, clock }, random);
   const createdAt = tradingDays[0]?.openedAt ?? now;
   const business = await createSampleBusiness(crypto, currency, createdAt);
+  const staff = await createSampleStaff(crypto);
   const terminals = createSampleTerminals(createdAt, now);
   const products = createSampleProducts({ productCount, currency, updatedAt: createdAt }, random);
   const saleFactory = new SampleSaleFactory(random, products, terminals);
@@ -66,7 +67,7 @@ export async function seedSampleShop(
         saleFactory.createSale({ at, shiftId, staffId: random.pickItem(SAMPLE_STAFF).id }),
       );
       await writer.addSales(sales);
-      await writer.addShifts([createSampleShift(shiftId, day, sales)]);
+      await writer.addShifts([createSampleShift(shiftId, day, sales, { business, staff })]);
       // Closing today's shift reconciles these with the provider.
       if (day.closedAt === null) fakeTerminal.registerPastCharges(sales.flatMap(listCharges));
       await options.onProgress?.((index + 1) / tradingDays.length);
@@ -79,7 +80,7 @@ export async function seedSampleShop(
         nextReceiptNo: saleFactory.nextReceiptNo,
         nextZReportNo: tradingDays.length,
       },
-      staff: await createSampleStaff(crypto),
+      staff,
       terminals,
       categories: productCount === 0 ? [] : SAMPLE_CATEGORIES,
     };

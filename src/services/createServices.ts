@@ -36,7 +36,7 @@ export function createServices(dependencies: AppDependencies): Services {
     session: new SessionService(context),
     documents: new DocumentService(context),
     cart: new CartService(context),
-    shifts: new ShiftService(context),
+    shifts: new ShiftService(context, lookups),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
     lookups,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AmountText } from '../../components/AmountText';
@@ -15,9 +14,9 @@ import type { Shift } from '../../domain/shift';
 import { getStaffName } from '../../domain/staff';
 import { formatInteger, getFirstName } from '../../domain/text';
 import { findSessionShift } from '../../services/access';
-import { HISTORY_QUERY_PREFIX, useServices } from '../../state/ServicesProvider';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { formatShiftTime } from '../shifts/shiftLabels';
+import { useShiftReport } from '../shifts/useShiftReport';
 
 const PENDING_FIGURE = '–';
 
@@ -36,14 +35,11 @@ export function ShiftCard(): ReactElement {
 
 function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
   const navigation = useNavigation();
-  const { shifts } = useServices();
   const formatMoney = useFormatMoney();
   const today = useToday();
   const name = useShop(({ staff }) => getFirstName(getStaffName(staff, shift.staffId)));
-  const { data: totals, error } = useQuery({
-    queryKey: [HISTORY_QUERY_PREFIX, 'shiftTotals', shift.id],
-    queryFn: () => shifts.getTotals(shift.id),
-  });
+  const { data: report, error } = useShiftReport(shift.id);
+  const totals = report?.totals;
   const formatFigure = (amountMinor = 0): string =>
     totals ? formatMoney(amountMinor) : PENDING_FIGURE;
   const parameters = { shiftId: shift.id };

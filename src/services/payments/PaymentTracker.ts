@@ -14,7 +14,7 @@ const SEARCH_INTERVAL_MS = 5 * SECOND_MS;
 const BACKGROUND_POLL_INTERVAL_MS = 15 * SECOND_MS;
 const UPDATE_TIMEOUT_MS = 120 * SECOND_MS;
 const LATE_APPROVAL_WINDOW_MS = 10 * MINUTE_MS;
-const CHECKOUT_RETENTION_MS = 30 * DAY_MS;
+export const CHECKOUT_RETENTION_MS = 30 * DAY_MS;
 
 /** The latest lookup of the payment on screen. */
 export interface LookupStatus {
