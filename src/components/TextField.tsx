@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import type { IconComponent } from './IconComponent';
 import { useInputFrameStyles } from './useInputFrameStyles';
+import { UserActivityContext } from './UserActivityContext';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconComponent;
@@ -26,12 +27,14 @@ export function TextField({
   isLarge = false,
   onFocus,
   onBlur,
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, scheme, sizes } = useTheme();
   const styles = useStyles();
   const frameStyles = useInputFrameStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const recordActivity = use(UserActivityContext);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -51,6 +54,10 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           {...inputProps}
+          onChangeText={(text) => {
+            recordActivity();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

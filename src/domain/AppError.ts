@@ -1,6 +1,7 @@
 export type AppErrorCode =
   | 'invalid_input'
   | 'forbidden'
+  | 'locked_out'
   | 'not_found'
   | 'conflict'
   | 'busy'

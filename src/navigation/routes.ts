@@ -10,6 +10,7 @@ export type RouteParameters = {
 
   // Sign-in
   PinLogin: undefined;
+  ForgotPin: { staffId: string };
 
   // Selling
   Sell: undefined;
@@ -50,7 +51,11 @@ export type RouteParameters = {
 
   // Staff and help
   Staff: undefined;
+  StaffEditor: { staffId: string; isPinChanged?: boolean } | undefined;
+  ResetPin: { staffId: string };
+  RecoveryCode: undefined;
   Help: undefined;
+  HelpTopic: { topicId: string };
   About: undefined;
   Privacy: undefined;
 };

@@ -34,14 +34,18 @@ export class DocumentService {
   }
 
   shareFile(file: FileExport): Promise<void> {
-    const { exportFiles, sharing } = this.context;
+    const { exportFiles, sharing, idleLock } = this.context;
     return explainFailure(
       'Couldn’t create the file. Check that this device has free space, then try again.',
       async () => {
         const writer = await exportFiles.createFile(file.fileName);
         let uri: string;
         try {
-          await file.write((text) => writer.appendText(text));
+          await file.write((text) => {
+            // The user waits for a long export without touching the screen.
+            idleLock.recordActivity();
+            return writer.appendText(text);
+          });
         } finally {
           uri = await writer.close();
         }

@@ -5,6 +5,7 @@ import type { Clock } from '../platform/interfaces';
 import type { Database } from '../storage/Database';
 import type { ShopStore } from '../storage/ShopState';
 import type { AppDependencies } from './AppDependencies';
+import type { IdleLock } from './auth/IdleLock';
 
 /** What every service is constructed with. */
 export interface ServiceContext extends AppDependencies {
@@ -12,6 +13,7 @@ export interface ServiceContext extends AppDependencies {
   store: ShopStore;
   /** Held by `runTillOperation`. */
   tillMutex: Mutex;
+  idleLock: IdleLock;
 }
 
 export function getCurrentTimestamp(clock: Clock): Timestamp {

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../platform/interfaces';
 import { Database } from '../storage/Database';
 import { PairedTerminalService } from './account/PairedTerminalService';
 import type { AppDependencies } from './AppDependencies';
+import { IdleLock } from './auth/IdleLock';
 import { SessionService } from './auth/SessionService';
 import { DocumentService } from './DocumentService';
 import { LookupService } from './payments/LookupService';
@@ -12,11 +13,13 @@ import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
 import { RefundService } from './refunds/RefundService';
 import { CartService } from './sales/CartService';
 import type { ServiceContext } from './ServiceContext';
+import { StaffService } from './staff/StaffService';
 import { ShiftService } from './shifts/ShiftService';
 
 export interface Services {
   context: ServiceContext;
   session: SessionService;
+  staff: StaffService;
   documents: DocumentService;
   cart: CartService;
   shifts: ShiftService;
@@ -29,11 +32,14 @@ export interface Services {
 
 export function createServices(dependencies: AppDependencies): Services {
   const database = new Database(dependencies.keyValueStore);
-  const context = { ...dependencies, database, store: database.store, tillMutex: new Mutex() };
+  const { store } = database;
+  const idleLock = new IdleLock(store, dependencies.clock, dependencies.lifecycle);
+  const context = { ...dependencies, database, store, tillMutex: new Mutex(), idleLock };
   const lookups = new LookupService(context);
   return {
     context,
     session: new SessionService(context),
+    staff: new StaffService(context),
     documents: new DocumentService(context),
     cart: new CartService(context),
     shifts: new ShiftService(context, lookups),
@@ -51,6 +57,7 @@ export async function startServices(services: Services): Promise<Unsubscribe> {
   await database.open();
   const stopFunctions = [
     connectivity.subscribe((isOnline) => store.setState({ isOnline })),
+    services.session.start(),
     services.lookups.start(),
   ];
   return () => stopFunctions.forEach((stop) => stop());

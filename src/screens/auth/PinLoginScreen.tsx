@@ -1,23 +1,28 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Logo } from '../../components/Logo';
-import { PinPad } from '../../components/PinPad';
 import { Screen } from '../../components/Screen';
-import type { Staff } from '../../domain/staff';
+import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
-import { useAction } from '../../state/useAction';
 import { useBusiness, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { CredentialPad } from './CredentialPad';
 import { StaffPicker } from './StaffPicker';
 
-export function PinLoginScreen(): ReactElement {
+export function PinLoginScreen({ navigation }: ScreenProps<'PinLogin'>): ReactElement {
+  const { session } = useServices();
   const styles = useStyles();
   const business = useBusiness();
   const activeStaff = useShop(({ staff }) => staff).filter(({ active }) => active);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedStaff = activeStaff.find(({ id }) => id === selectedId) ?? activeStaff[0];
+  const [selectedId, setSelectedId] = useState(session.lastStaffId);
+  const selectedStaff =
+    activeStaff.find(({ id }) => id === selectedId) ??
+    activeStaff.find(({ pinHash }) => pinHash !== null);
 
   return (
     <Screen>
@@ -33,33 +38,29 @@ export function PinLoginScreen(): ReactElement {
         </View>
       </View>
       <StaffPicker staff={activeStaff} selectedId={selectedStaff?.id} onSelect={setSelectedId} />
-      {selectedStaff && <SignInPad key={selectedStaff.id} staff={selectedStaff} />}
+      {selectedStaff?.pinHash ? (
+        <CredentialPad
+          key={selectedStaff.pinSalt}
+          title="Enter your PIN"
+          credential={selectedStaff}
+          onSubmit={(pin) => session.signIn(selectedStaff.id, pin)}
+        />
+      ) : (
+        <EmptyState
+          icon={KeyRound}
+          tone="warning"
+          title="You don’t have a PIN yet"
+          text="Ask a manager to set one for you in Settings, under Staff."
+        />
+      )}
+      {selectedStaff && (selectedStaff.pinHash !== null || selectedStaff.role === 'manager') && (
+        <Button
+          variant="text"
+          label={selectedStaff.pinHash ? 'Forgot PIN?' : 'Use the recovery code'}
+          onPress={() => navigation.navigate('ForgotPin', { staffId: selectedStaff.id })}
+        />
+      )}
     </Screen>
-  );
-}
-
-function SignInPad({ staff }: { staff: Staff }): ReactElement {
-  const { session } = useServices();
-  const [pin, setPin] = useState('');
-  const signIn = useAction((digits: string) =>
-    session.signIn(staff.id, digits).finally(() => setPin('')),
-  );
-
-  function updatePin(digits: string): void {
-    setPin(digits);
-    signIn.clearError();
-    if (digits.length === staff.pinLength) signIn.run(digits);
-  }
-
-  return (
-    <PinPad
-      title="Enter your PIN"
-      value={pin}
-      onChange={updatePin}
-      minLength={staff.pinLength}
-      maxLength={staff.pinLength}
-      error={signIn.errorMessage}
-    />
   );
 }
 

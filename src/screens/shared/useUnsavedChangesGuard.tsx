@@ -10,8 +10,18 @@ export interface UnsavedChangesGuard {
   leaveScreen: () => void;
 }
 
+const DISCARD_WARNING = {
+  title: 'Discard changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
 /** Asks before the back button or gesture discards a form. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  warning: typeof DISCARD_WARNING = DISCARD_WARNING,
+): UnsavedChangesGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -31,10 +41,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
     dialog: (
       <ConfirmDialog
         isVisible={blockedAction !== null}
-        title="Discard changes?"
-        message="What you entered hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
+        {...warning}
         isDestructive
         onConfirm={discardChanges}
         onCancel={() => setBlockedAction(null)}

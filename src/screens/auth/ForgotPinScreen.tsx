@@ -1,0 +1,86 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import type { Credential, Staff } from '../../domain/staff';
+import { getFirstName } from '../../domain/text';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+import { useBusiness, useShop } from '../../state/useShop';
+import { NewPinEntry } from '../shared/NewPinEntry';
+import { useBackButton } from '../shared/useBackButton';
+import { NewRecoveryCodeView } from '../staff/NewRecoveryCodeView';
+import { CredentialPad } from './CredentialPad';
+
+export function ForgotPinScreen({ navigation, route }: ScreenProps<'ForgotPin'>): ReactElement {
+  const backButton = useBackButton();
+  const { recoveryCredential } = useBusiness();
+  const member = useShop(({ staff }) => staff.find(({ id }) => id === route.params.staffId));
+
+  if (member?.role === 'manager' && recoveryCredential)
+    return <ManagerRecovery manager={member} recoveryCredential={recoveryCredential} />;
+
+  return (
+    <Screen
+      title="Forgot PIN"
+      leading={backButton}
+      footer={<Button label="Back to sign-in" onPress={() => navigation.goBack()} />}
+    >
+      <EmptyState
+        icon={KeyRound}
+        title={member?.role === 'manager' ? 'Ask another manager' : 'Ask a manager'}
+        text="They can sign in and give you a new PIN in Settings, under Staff. Your sales and shift stay as they are."
+      />
+    </Screen>
+  );
+}
+
+interface ManagerRecoveryProps {
+  manager: Staff;
+  recoveryCredential: Credential;
+}
+
+function ManagerRecovery({ manager, recoveryCredential }: ManagerRecoveryProps): ReactElement {
+  const { session } = useServices();
+  const backButton = useBackButton();
+  const [verifiedCode, setVerifiedCode] = useState<string | null>(null);
+  const [nextCode, setNextCode] = useState<string | null>(null);
+  const recoverPin = useAction(async (code: string, pin: string) =>
+    setNextCode(await session.recoverPin({ staffId: manager.id, code, pin })),
+  );
+
+  async function verifyCode(code: string): Promise<void> {
+    await session.verifyRecoveryCode(code);
+    setVerifiedCode(code);
+  }
+
+  if (nextCode !== null) {
+    return (
+      <NewRecoveryCodeView code={nextCode}>
+        <Notice tone="success" title="Your PIN has been changed" text="Sign in with it next." />
+      </NewRecoveryCodeView>
+    );
+  }
+
+  return (
+    <Screen title={`Reset ${getFirstName(manager.name)}’s PIN`} leading={backButton}>
+      {verifiedCode === null ? (
+        <CredentialPad
+          title="Enter the recovery code"
+          hint="It’s the 12-digit code that you wrote down. Without it, ask another manager to reset your PIN."
+          credential={recoveryCredential}
+          onSubmit={verifyCode}
+        />
+      ) : (
+        <NewPinEntry
+          onComplete={(pin) => recoverPin.run(verifiedCode, pin)}
+          error={recoverPin.errorMessage}
+        />
+      )}
+    </Screen>
+  );
+}
