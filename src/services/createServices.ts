@@ -11,6 +11,8 @@ import { LookupService } from './payments/LookupService';
 import { TenderService } from './payments/TenderService';
 import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
 import { RefundService } from './refunds/RefundService';
+import { ReportExportService } from './reports/ReportExportService';
+import { ReportService } from './reports/ReportService';
 import { CartService } from './sales/CartService';
 import type { ServiceContext } from './ServiceContext';
 import { StaffService } from './staff/StaffService';
@@ -26,6 +28,8 @@ export interface Services {
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
   lookups: LookupService;
+  reports: ReportService;
+  reportExports: ReportExportService;
   refunds: RefundService;
   terminals: PairedTerminalService;
 }
@@ -35,17 +39,20 @@ export function createServices(dependencies: AppDependencies): Services {
   const { store } = database;
   const idleLock = new IdleLock(store, dependencies.clock, dependencies.lifecycle);
   const context = { ...dependencies, database, store, tillMutex: new Mutex(), idleLock };
+  const documents = new DocumentService(context);
   const lookups = new LookupService(context);
   return {
     context,
     session: new SessionService(context),
     staff: new StaffService(context),
-    documents: new DocumentService(context),
+    documents,
     cart: new CartService(context),
     shifts: new ShiftService(context, lookups),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
     lookups,
+    reports: new ReportService(context),
+    reportExports: new ReportExportService(context, documents),
     refunds: new RefundService(context, lookups.refundTracker),
     terminals: new PairedTerminalService(context),
   };

@@ -1,11 +1,13 @@
+import { sumBy } from '../domain/arithmetic';
 import { createRange } from '../domain/collections';
 import { listDays, splitIntoMonthsAndDays, type DayRange } from '../domain/dayRange';
 import { addProductTally, type ProductTotals } from '../domain/productTotals';
+import type { Baseline } from '../domain/reportPeriod';
 import type { Day } from '../domain/timestamp';
-import { sumTotals, type Totals } from '../domain/totals';
+import { getNetMinor, sumTotals, type Totals } from '../domain/totals';
 import { PRODUCT_SHARD_COUNT, type DayRecord } from './derivedData';
 import type { JsonStore } from './JsonStore';
-import { getDayKey, getMonthKey, getProductTotalsKey } from './keys';
+import { getDayKey, getMonthKey, getProductTotalsKey, getSaleKey } from './keys';
 
 /** Returns the days of `range` that have a ledger entry, in ascending order. */
 export async function readDayRecords(
@@ -24,11 +26,29 @@ export async function readDayRecords(
 
 /** Reads one value for each whole month of `range`, and one for each remaining day. */
 export async function readRangeTotals(jsonStore: JsonStore, range: DayRange): Promise<Totals> {
+  return sumTotals(await readRangeAddends(jsonStore, range));
+}
+
+export async function readBaselineNetMinor(
+  jsonStore: JsonStore,
+  baseline: Baseline,
+): Promise<number> {
+  const { lastDay, lastMinute } = baseline;
+  const wholeDaysNetMinor = sumBy(await readRangeAddends(jsonStore, baseline), getNetMinor);
+  if (lastMinute === null) return wholeDaysNetMinor;
+  const [record] = await jsonStore.readDerived<DayRecord>([getDayKey(lastDay)]);
+  const laterMinutes = Object.entries(record?.netByMinute ?? {}).filter(
+    ([minute]) => minute > lastMinute,
+  );
+  return wholeDaysNetMinor - sumBy(laterMinutes, ([, netMinor]) => netMinor);
+}
+
+async function readRangeAddends(jsonStore: JsonStore, range: DayRange): Promise<Totals[]> {
   const { months, days } = splitIntoMonthsAndDays(range);
   const monthTotals = await jsonStore.readDerived<Totals>(months.map(getMonthKey));
   const dayRecords = await jsonStore.readDerived<DayRecord>(days.map(getDayKey));
   const addends = [...monthTotals, ...dayRecords.map((record) => record?.totals ?? null)];
-  return sumTotals(addends.filter((totals) => totals !== null));
+  return addends.filter((totals) => totals !== null);
 }
 
 /** A product is always in the same shard, so each shard can be summed and ranked on its own. */
@@ -47,4 +67,8 @@ export async function readProductShard(
       addProductTally(sum, productKey, tally);
   }
   return sum;
+}
+
+export function includesSaleKey(keys: readonly string[]): boolean {
+  return keys.some((key) => key.startsWith(getSaleKey('')));
 }

@@ -1,0 +1,94 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Percent from 'lucide-react-native/icons/percent';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
+import { formatDayRange, type DayRange } from '../../domain/dayRange';
+import { formatCount } from '../../domain/text';
+import { REPORT_CSV_TITLES, type ReportCsvKind } from '../../services/reports/ReportExportService';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+
+interface ExportSheetProps {
+  isVisible: boolean;
+  range: DayRange;
+  onClose: () => void;
+}
+
+const EXPORT_OPTIONS = [
+  { kind: 'payments', icon: CreditCard, subtitle: 'Every card and cash payment' },
+  { kind: 'refunds', icon: Undo2, subtitle: 'Every refund, with its reason' },
+  { kind: 'tax', icon: Percent, subtitle: 'Totals for your tax return' },
+] as const;
+
+export function ExportSheet({ isVisible, range, onClose }: ExportSheetProps): ReactElement {
+  return (
+    <Sheet isVisible={isVisible} title="Export CSV" onClose={onClose}>
+      <AppText tone="secondary">{formatDayRange(range)}</AppText>
+      <ExportOptions range={range} />
+    </Sheet>
+  );
+}
+
+/** Closing the sheet unmounts this, which cancels an export in progress. */
+function ExportOptions({ range }: { range: DayRange }): ReactElement {
+  const { reportExports } = useServices();
+  const abortController = useRef<AbortController>(null);
+  const [progress, setProgress] = useState(0);
+  const [unreadableSaleCount, setUnreadableSaleCount] = useState(0);
+  const exportCsv = useAction(async (kind: ReportCsvKind) => {
+    abortController.current = new AbortController();
+    setProgress(0);
+    setUnreadableSaleCount(0);
+    const { signal } = abortController.current;
+    const result = await reportExports.shareCsv(kind, range, { signal, onProgress: setProgress });
+    if (result.status === 'shared') setUnreadableSaleCount(result.unreadableSaleCount);
+  });
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  if (exportCsv.isRunning) {
+    return (
+      <>
+        <Card title="Preparing your file…" trailingText={`${Math.round(progress * 100)}%`}>
+          <ProgressBar fraction={progress} label="Export progress" />
+        </Card>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={() => abortController.current?.abort()}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {exportCsv.errorMessage && <Notice tone="danger" text={exportCsv.errorMessage} />}
+      {unreadableSaleCount > 0 && (
+        <Notice
+          tone="warning"
+          title="That file is incomplete"
+          text={`${formatCount(unreadableSaleCount, 'damaged sale')} couldn’t be read. The file marks each gap, so tell your accountant.`}
+        />
+      )}
+      <Card isDivided>
+        {EXPORT_OPTIONS.map(({ kind, icon, subtitle }) => (
+          <ListRow
+            key={kind}
+            icon={icon}
+            title={REPORT_CSV_TITLES[kind]}
+            subtitle={subtitle}
+            hasChevron
+            onPress={() => exportCsv.run(kind)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
