@@ -15,6 +15,8 @@ interface AmountEntryProps {
   onChange: (valueMinor: number) => void;
   /** A key press that would exceed this is ignored. */
   maxMinor?: number;
+  /** The next digit replaces `valueMinor` instead of extending it. */
+  isPreset?: boolean;
   isDisabled?: boolean;
   /** Rendered between the amount and the keypad. */
   children?: ReactNode;
@@ -26,6 +28,7 @@ export function AmountEntry({
   valueMinor,
   onChange,
   maxMinor = DEFAULT_MAX_INPUT_MINOR,
+  isPreset = false,
   isDisabled,
   children,
 }: AmountEntryProps): ReactElement {
@@ -50,7 +53,7 @@ export function AmountEntry({
         <Keypad
           extraKey="doubleZero"
           isDisabled={isDisabled}
-          onDigits={(digits) => onChange(appendDigits(valueMinor, digits, maxMinor))}
+          onDigits={(digits) => onChange(appendDigits(isPreset ? 0 : valueMinor, digits, maxMinor))}
           onBackspace={() => onChange(removeLastDigit(valueMinor))}
         />
       </View>

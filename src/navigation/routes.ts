@@ -21,7 +21,7 @@ export type RouteParameters = {
   Payment: undefined;
   Cash: { amountMinor?: number } | undefined;
   Split: undefined;
-  Receipt: { saleId: string };
+  Receipt: { saleId: string; isLateApproval?: boolean };
 
   // History and refunds
   History: undefined;

@@ -1,0 +1,120 @@
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { Screen } from '../../components/Screen';
+import type { Payment } from '../../domain/payment';
+import { findBlockingPayment, isSaleOpen, type Sale } from '../../domain/sale';
+import { listPairedTerminals } from '../../domain/terminal';
+import { useServices } from '../../state/ServicesProvider';
+import { useBusiness, useIsManager, useShop } from '../../state/useShop';
+import { useTicker } from '../../state/useTicker';
+import { TerminalSheet } from '../shared/TerminalSheet';
+import { ServeNextCustomerDialog, TakeCashDialog } from './ExitDialogs';
+import { PaymentActionBar } from './PaymentActionBar';
+import { PaymentDetailCard } from './PaymentDetailCard';
+import { findDisplayedPayment } from './paymentStage';
+import { PaymentStatus } from './PaymentStatus';
+import { getPaymentView, type PaymentAction, type PaymentView } from './paymentView';
+import { TenderError } from './TenderError';
+import { usePaymentCommands } from './usePaymentCommands';
+import { usePaymentEffects } from './usePaymentEffects';
+import { useTillNavigation } from './useTillNavigation';
+
+type OverlayName = 'terminals' | 'serveNextCustomer' | 'takeCash';
+
+export function PaymentScreen(): ReactElement | null {
+  const till = useTillNavigation();
+  const sale = useShop(({ cart }) => cart);
+  const payment = sale ? findDisplayedPayment(sale) : undefined;
+  const hasPayment = payment !== undefined;
+  const isCashOnly = sale?.isCashOnly ?? false;
+
+  usePreventRemove(Boolean(sale && isSaleOpen(sale) && findBlockingPayment(sale)), () => undefined);
+
+  // "Serve next customer" empties the till, and "Take cash instead" puts a cash-only copy there.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasPayment) return;
+      if (isCashOnly) till.showScreen('Cash');
+      else till.showSell();
+    }, [hasPayment, isCashOnly, till]),
+  );
+
+  return sale && payment ? <CardPayment key={payment.id} sale={sale} payment={payment} /> : null;
+}
+
+function CardPayment({ sale, payment }: { sale: Sale; payment: Payment }): ReactElement {
+  const navigation = useNavigation();
+  const till = useTillNavigation();
+  const { session } = useServices();
+  const view = usePaymentView(sale, payment);
+  const commands = usePaymentCommands(sale, payment);
+  const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
+  const isUnresolved = payment.resolution === 'unresolved';
+  const closeOverlay = (): void => setOverlayName(null);
+
+  const handlers: Record<PaymentAction, () => void> = {
+    cancel: () => commands.closeCheckout({ kind: 'sale' }),
+    backToSale: () => commands.closeCheckout({ kind: 'sale' }),
+    cash: () => commands.closeCheckout({ kind: 'cash' }),
+    retry: commands.retry,
+    checkNow: commands.checkNow,
+    changeTerminal: () => setOverlayName('terminals'),
+    takeCashInstead: () => setOverlayName('takeCash'),
+    serveNextCustomer: () => setOverlayName('serveNextCustomer'),
+    relink: () => navigation.navigate('Account'),
+    switchUser: () => session.lock(),
+    continue: () => till.showSale(sale),
+  };
+  usePaymentEffects(payment, view, handlers.continue);
+
+  return (
+    <Screen
+      title="Payment"
+      footer={
+        <>
+          <TenderError error={commands.error} />
+          <PaymentActionBar
+            actions={view.actions}
+            handlers={handlers}
+            isChecking={commands.isChecking}
+            isDisabled={commands.isBusy}
+          />
+        </>
+      }
+    >
+      <PaymentStatus sale={sale} payment={payment} view={view} />
+      <PaymentDetailCard payment={payment} stage={view.stage} />
+      <TerminalSheet
+        isVisible={overlayName === 'terminals' && payment.status !== 'approved'}
+        selectedTerminalId={payment.terminalId}
+        onSelect={(terminalId) => commands.closeCheckout({ kind: 'card', terminalId })}
+        onClose={closeOverlay}
+      />
+      <ServeNextCustomerDialog
+        isVisible={overlayName === 'serveNextCustomer' && isUnresolved}
+        onClose={closeOverlay}
+      />
+      <TakeCashDialog
+        sale={sale}
+        isVisible={overlayName === 'takeCash' && isUnresolved}
+        onClose={closeOverlay}
+      />
+    </Screen>
+  );
+}
+
+function usePaymentView(sale: Sale, payment: Payment): PaymentView {
+  const { currency, linkedAt } = useBusiness();
+  const terminals = useShop((state) => state.terminals);
+  return getPaymentView({
+    sale,
+    payment,
+    currency,
+    nowMs: useTicker().epochMs,
+    isAccountLinked: linkedAt !== null,
+    isManager: useIsManager(),
+    hasWriteFailure: useShop((state) => state.hasWriteFailure),
+    hasOtherTerminal: listPairedTerminals(terminals).some(({ id }) => id !== payment.terminalId),
+  });
+}
