@@ -5,6 +5,8 @@ import { calculateDiscount, calculateLineAmount, calculateSaleTotals } from './p
 import { findBlockingPayment, isSaleEditable, type Sale, type SaleLine } from './sale';
 import { formatInteger } from './text';
 
+export const QUANTITY_MESSAGE = `Enter a quantity from 1 to ${formatInteger(MAX_QUANTITY)}.`;
+
 export type CartContent = Pick<Sale, 'lines' | 'discount'>;
 export type CartItem = Pick<SaleLine, 'productId' | 'name' | 'unitPriceMinor' | 'taxRatePct'>;
 
@@ -109,10 +111,7 @@ function assertWithinLimits(lines: readonly SaleLine[]): void {
     );
   }
   if (lines.some(({ qty }) => !Number.isInteger(qty) || qty < 1 || qty > MAX_QUANTITY)) {
-    throw new AppError(
-      'invalid_input',
-      `Enter a quantity from 1 to ${formatInteger(MAX_QUANTITY)}.`,
-    );
+    throw new AppError('invalid_input', QUANTITY_MESSAGE);
   }
   if (sumBy(lines, (line) => line.unitPriceMinor * line.qty) > MAX_SALE_TOTAL_MINOR) {
     throw new AppError(

@@ -9,43 +9,36 @@ import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useFormatMoney } from '../../state/useShop';
 import { ItemNameField } from './ItemNameField';
 import { TaxRatePills } from './TaxRatePills';
-import type { ApplyEdit } from './useCartEditor';
+import type { CartEditor } from './useCartEditor';
+import { useSheetEditor } from './useSheetEditor';
 
 interface AmountSheetProps {
   /** An open-price product, or null for a custom amount. */
   product: Product | null;
-  applyEdit: ApplyEdit;
-  errorMessage: string | null;
+  editor: CartEditor;
   onClose: () => void;
 }
 
-export function AmountSheet({
-  product,
-  applyEdit,
-  errorMessage,
-  onClose,
-}: AmountSheetProps): ReactElement {
+export function AmountSheet({ product, editor, onClose }: AmountSheetProps): ReactElement {
   const { cart } = useServices();
   const { currency, defaultTaxRatePct } = useBusiness();
   const formatMoney = useFormatMoney();
   const [amountMinor, setAmountMinor] = useState(0);
   const [name, setName] = useState('');
   const [taxRatePct, setTaxRatePct] = useState(defaultTaxRatePct);
-  const [isRefused, setIsRefused] = useState(false);
+  const { submitEdit, refusalMessage } = useSheetEditor(editor, onClose);
 
   function addItem(): void {
-    const isAdded = applyEdit(() =>
+    submitEdit(() =>
       product
         ? cart.addProduct(product, amountMinor)
         : cart.addCustomAmount({ amountMinor, taxRatePct, name }),
     );
-    if (isAdded) onClose();
-    else setIsRefused(true);
   }
 
   const footer = (
     <>
-      {isRefused && errorMessage ? <ErrorText>{errorMessage}</ErrorText> : null}
+      {refusalMessage ? <ErrorText>{refusalMessage}</ErrorText> : null}
       <Button
         label={amountMinor === 0 ? 'Enter an amount' : `Add ${formatMoney(amountMinor)}`}
         isDisabled={amountMinor === 0}

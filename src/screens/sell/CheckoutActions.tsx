@@ -11,9 +11,12 @@ import { Notice } from '../../components/Notice';
 import { getDueMinor } from '../../domain/sale';
 import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useFormatMoney, useShop } from '../../state/useShop';
+import { TerminalSheet } from '../shared/TerminalSheet';
 import { ChargeRefusalRow } from './ChargeRefusalRow';
-import { useCheckout, useShiftGuard } from './useCheckout';
+import { useCheckout } from './useCheckout';
+import { useDefaultTerminal } from './useDefaultTerminal';
 import { useOpenCart } from './useOpenCart';
+import { useShiftGuard } from './useShiftGuard';
 
 /** Cash and Charge. With an empty cart both are disabled, and the parent shows the reason. */
 export function CheckoutActions(): ReactElement {
@@ -21,7 +24,8 @@ export function CheckoutActions(): ReactElement {
   const formatMoney = useFormatMoney();
   const cart = useOpenCart();
   const refusal = useShop(useShallow((state) => findCartChargeRefusal(state)));
-  const checkout = useCheckout();
+  const checkout = useCheckout(cart?.id);
+  const defaultTerminal = useDefaultTerminal();
   const runInShift = useShiftGuard();
   const isFree = cart?.totalMinor === 0;
 
@@ -53,6 +57,15 @@ export function CheckoutActions(): ReactElement {
             onPress={checkout.chargeCard}
           />
         </ButtonRow>
+      )}
+      {checkout.terminalInUseMessage !== null && (
+        <TerminalSheet
+          isVisible
+          message={checkout.terminalInUseMessage}
+          selectedTerminalId={defaultTerminal?.id}
+          onSelect={checkout.chargeOnTerminal}
+          onClose={checkout.closeTerminalChoice}
+        />
       )}
     </>
   );

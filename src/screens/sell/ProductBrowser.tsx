@@ -23,19 +23,17 @@ import type { CartEditor } from './useCartEditor';
 import { useModalState } from './useModalState';
 import { useProductFilter, type ProductFilter } from './useProductFilter';
 
-interface ProductBrowserProps extends CartEditor {
+interface ProductBrowserProps {
+  editor: CartEditor;
   columnCount: number;
 }
 
 /** Below this width, in unscaled points, the search field needs the room of the button's label. */
 const LABELLED_BUTTON_MIN_WIDTH = 360;
 
-export function ProductBrowser({
-  columnCount,
-  applyEdit,
-  errorMessage,
-}: ProductBrowserProps): ReactElement {
+export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): ReactElement {
   const styles = useStyles();
+  const { applyEdit } = editor;
   const { cart, context } = useServices();
   const catalogue = useShop((state) => state.products);
   const filter = useProductFilter();
@@ -104,8 +102,7 @@ export function ProductBrowser({
       {amountSheet && (
         <AmountSheet
           product={amountSheet.product}
-          applyEdit={applyEdit}
-          errorMessage={errorMessage}
+          editor={editor}
           onClose={() => setAmountSheet(null)}
         />
       )}

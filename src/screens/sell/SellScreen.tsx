@@ -1,40 +1,63 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
 import { useShop } from '../../state/useShop';
+import { useIsTablet } from '../../theme/useIsTablet';
+import { CART_PANE_WIDTH, CartPane } from './CartPane';
 import { CartSummaryButton } from './CartSummaryButton';
 import { CheckoutActions } from './CheckoutActions';
 import { EmptyCatalogue } from './EmptyCatalogue';
 import { ProductBrowser } from './ProductBrowser';
+import { SellHeader } from './SellHeader';
 import { useCartEditor } from './useCartEditor';
 import { useCartRouting } from './useCartRouting';
 
-export function SellScreen({ navigation }: ScreenProps<'Sell'>): ReactElement {
+const TILE_MIN_WIDTH = 180;
+const MIN_COLUMN_COUNT = 2;
+
+/** Does not subscribe to the cart: the parts that show it do, so an edit renders only them. */
+export function SellScreen(): ReactElement {
   useCartRouting();
   const editor = useCartEditor();
-  const hasProducts = useShop(({ products }) => products.some(({ active }) => active));
+  const isTablet = useIsTablet();
+  const products = useShop((state) => state.products);
+  const gridWidth = useWindowDimensions().width - (isTablet ? CART_PANE_WIDTH : 0);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / TILE_MIN_WIDTH));
+
+  const cartBar = (
+    <>
+      {editor.errorMessage ? <Notice tone="danger" text={editor.errorMessage} /> : null}
+      <CartSummaryButton />
+      <CheckoutActions />
+    </>
+  );
+
   return (
     <Screen
-      title="Sell"
-      leading={{ kind: 'menu', onPress: () => navigation.navigate('Menu') }}
       isScrollable={false}
       isPadded={false}
+      isFullWidth
       hasFooterBorder
-      footer={
-        <>
-          {editor.errorMessage ? <Notice tone="danger" text={editor.errorMessage} /> : null}
-          <CartSummaryButton />
-          <CheckoutActions />
-        </>
-      }
+      footer={!isTablet && cartBar}
     >
-      {hasProducts ? (
-        <ProductBrowser columnCount={2} {...editor} />
-      ) : (
-        <EmptyCatalogue applyEdit={editor.applyEdit} />
-      )}
+      <View style={styles.panes}>
+        <View style={styles.products}>
+          <SellHeader />
+          {products.some(({ active }) => active) ? (
+            <ProductBrowser columnCount={columnCount} editor={editor} />
+          ) : (
+            <EmptyCatalogue applyEdit={editor.applyEdit} />
+          )}
+        </View>
+        {isTablet && <CartPane editor={editor} />}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  products: { flex: 1 },
+});

@@ -1,37 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { findSessionShift } from '../../services/access';
+import { hasErrorCode } from '../../domain/AppError';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
-import { useShop } from '../../state/useShop';
+import { useModalState } from './useModalState';
+import { useShiftGuard } from './useShiftGuard';
 
 export interface Checkout {
   chargeCard: () => void;
+  /** Makes `terminalId` the default terminal, then charges. */
+  chargeOnTerminal: (terminalId: string) => void;
   completeFreeSale: () => void;
   isRunning: boolean;
   errorMessage: string | null;
+  /** Set while the user is asked to choose another terminal. */
+  terminalInUseMessage: string | null;
+  closeTerminalChoice: () => void;
 }
 
-/** Returns a function that runs `startPayment` in an open shift, and otherwise goes to Open shift. */
-export function useShiftGuard(): (startPayment: () => void) => void {
-  const navigation = useNavigation();
-  const hasShift = useShop((state) => findSessionShift(state) !== undefined);
-  return (startPayment) => (hasShift ? startPayment() : navigation.navigate('OpenShift'));
-}
-
-/** `useCartRouting` opens the next screen once the payment is stored. */
-export function useCheckout(): Checkout {
-  const { tender } = useServices();
+/** Starts a payment on the sale with `saleId`. `useCartRouting` then opens the next screen. */
+export function useCheckout(saleId: string | undefined): Checkout {
+  const { tender, terminals } = useServices();
   const runInShift = useShiftGuard();
-  const action = useAction((takePayment: () => Promise<unknown>) => takePayment());
+  const [terminalInUseMessage, setTerminalInUseMessage] = useModalState<string>();
+  const [attemptedSaleId, setAttemptedSaleId] = useState<string>();
+
+  const action = useAction(async (takePayment: () => Promise<unknown>) => {
+    setAttemptedSaleId(saleId);
+    try {
+      await takePayment();
+    } catch (error) {
+      if (!hasErrorCode(error, 'terminal_in_use')) throw error;
+      setTerminalInUseMessage(error.message);
+    }
+  });
+
+  function startPayment(takePayment: () => Promise<unknown>): void {
+    runInShift(() => action.run(takePayment));
+  }
 
   return {
-    chargeCard: () => runInShift(() => action.run(() => tender.chargeCard())),
+    chargeCard: () => startPayment(() => tender.chargeCard()),
+    chargeOnTerminal: (terminalId) =>
+      startPayment(async () => {
+        await terminals.setDefaultTerminal(terminalId);
+        await tender.chargeCard();
+      }),
     completeFreeSale: () =>
-      runInShift(() =>
-        action.run(() => tender.takeCash({ expectedDueMinor: 0, tenderedMinor: 0 })),
-      ),
+      startPayment(() => tender.takeCash({ expectedDueMinor: 0, tenderedMinor: 0 })),
     isRunning: action.isRunning,
-    errorMessage: action.errorMessage,
+    errorMessage: attemptedSaleId === saleId ? action.errorMessage : null,
+    terminalInUseMessage,
+    closeTerminalChoice: () => setTerminalInUseMessage(null),
   };
 }

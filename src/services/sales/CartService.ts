@@ -16,6 +16,7 @@ import {
   isSaleEditable,
   isSaleOpen,
   type Sale,
+  type SaleLine,
 } from '../../domain/sale';
 import type { Transaction } from '../../storage/Transaction';
 import { requireManager, requireStaff } from '../access';
@@ -66,6 +67,19 @@ export class CartService {
 
   async setLineTaxRate(lineId: string, taxRatePct: number): Promise<void> {
     const changes = { taxRatePct: parseInput(percentSchema, taxRatePct) };
+    await this.applyEdit((sale) => updateCartLine(sale, lineId, changes));
+  }
+
+  /** Changes several fields of a line in one edit, so that a refusal changes none of them. */
+  async updateLine(
+    lineId: string,
+    fields: Pick<SaleLine, 'qty' | 'discount' | 'taxRatePct'>,
+  ): Promise<void> {
+    const changes = {
+      qty: fields.qty,
+      discount: parseInput(discountSchema.nullable(), fields.discount),
+      taxRatePct: parseInput(percentSchema, fields.taxRatePct),
+    };
     await this.applyEdit((sale) => updateCartLine(sale, lineId, changes));
   }
 

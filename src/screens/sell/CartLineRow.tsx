@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { Stepper } from '../../components/Stepper';
+import { Touchable } from '../../components/Touchable';
+import { calculateLineAmount } from '../../domain/pricing';
+import type { SaleLine } from '../../domain/sale';
+import { formatLineLabel } from '../../domain/saleLabels';
+import { useFormatMoney } from '../../state/useShop';
+import { createStyles } from '../../theme/createStyles';
+
+interface CartLineRowProps {
+  line: SaleLine;
+  isEditable: boolean;
+  onPress: () => void;
+  onQuantityChange: (quantity: number) => void;
+}
+
+/** A longer name takes the row's full width, with the stepper below it. */
+const INLINE_NAME_MAX_LENGTH = 28;
+
+export function CartLineRow({
+  line,
+  isEditable,
+  onPress,
+  onQuantityChange,
+}: CartLineRowProps): ReactElement {
+  const styles = useStyles();
+  const formatMoney = useFormatMoney();
+  const amount = formatMoney(calculateLineAmount(line));
+  const unitPrice = formatMoney(line.unitPriceMinor);
+  const discountSize =
+    line.discount?.kind === 'percent'
+      ? `${line.discount.percent}%`
+      : formatMoney(line.lineDiscountMinor);
+  const detail = line.discount ? (
+    <>
+      {unitPrice} ·{' '}
+      <AppText variant="meta" tone="success">
+        {`${discountSize}\u00A0off`}
+      </AppText>
+    </>
+  ) : (
+    `${unitPrice} each`
+  );
+
+  if (!isEditable)
+    return <ListRow title={formatLineLabel(line)} subtitle={detail} value={amount} />;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        accessibilityHint="Changes the quantity or discount"
+        onPress={onPress}
+        style={[styles.name, line.name.length > INLINE_NAME_MAX_LENGTH && styles.longName]}
+      >
+        <AppText variant="bodyStrong">{line.name}</AppText>
+        <AppText variant="meta" tone="secondary">
+          {detail}
+        </AppText>
+      </Touchable>
+      <View style={styles.controls}>
+        <Stepper itemName={line.name} value={line.qty} onChange={onQuantityChange} />
+        <AppText variant="bodyStrong" align="right" isTabular style={styles.amount}>
+          {amount}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.gap,
+  },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 84,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: 1,
+  },
+  longName: { flexBasis: '100%' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  amount: { minWidth: 56 },
+}));

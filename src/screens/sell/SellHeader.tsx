@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+
+import { Avatar } from '../../components/Avatar';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Touchable } from '../../components/Touchable';
+import { findBlockingPayment } from '../../domain/sale';
+import type { Terminal } from '../../domain/terminal';
+import { formatCount } from '../../domain/text';
+import { findSignedInStaff } from '../../services/access';
+import { listOpenSales } from '../../services/sales/openSales';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+import { useShop } from '../../state/useShop';
+import { createStyles } from '../../theme/createStyles';
+import type { Tone } from '../../theme/theme';
+import { TERMINAL_BADGES } from '../shared/terminalBadge';
+import { TerminalSheet } from '../shared/TerminalSheet';
+import { useDefaultTerminal } from './useDefaultTerminal';
+import { useModalState } from './useModalState';
+
+/** What the menu button, the title and the gutters need of the header's width. */
+const TITLE_AREA_WIDTH = 120;
+const ACTIONS_MAX_WIDTH = 300;
+
+export function SellHeader(): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { terminals } = useServices();
+  const { width } = useWindowDimensions();
+  const terminal = useDefaultTerminal();
+  const [openSheet, setOpenSheet] = useModalState<'terminal'>();
+  const chooseTerminal = useAction((terminalId: string) =>
+    terminals.setDefaultTerminal(terminalId),
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title="Sell"
+        leading={{ kind: 'menu', onPress: () => navigation.navigate('Menu') }}
+        actions={
+          <View
+            style={[
+              styles.actions,
+              { maxWidth: Math.min(width - TITLE_AREA_WIDTH, ACTIONS_MAX_WIDTH) },
+            ]}
+          >
+            <OpenSalesPill />
+            <TerminalPill terminal={terminal} onPress={() => setOpenSheet('terminal')} />
+            <SwitchUserButton />
+          </View>
+        }
+      />
+      {chooseTerminal.errorMessage ? (
+        <View style={styles.notice}>
+          <Notice
+            tone="danger"
+            text={chooseTerminal.errorMessage}
+            action={{ label: 'Dismiss', onPress: chooseTerminal.clearError }}
+          />
+        </View>
+      ) : null}
+      <TerminalSheet
+        isVisible={openSheet !== null}
+        selectedTerminalId={terminal?.id}
+        onSelect={chooseTerminal.run}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+function OpenSalesPill(): ReactElement | null {
+  const navigation = useNavigation();
+  const openSales = useShop(useShallow(listOpenSales));
+  if (openSales.length === 0) return null;
+
+  const isChecking = openSales.some((sale) => findBlockingPayment(sale));
+  const label = formatCount(openSales.length, 'open sale');
+  return (
+    <Pill
+      label={String(openSales.length)}
+      accessibilityLabel={isChecking ? `${label}, a payment is being checked` : label}
+      icon={isChecking ? undefined : CirclePause}
+      dotTone={isChecking ? 'warning' : undefined}
+      onPress={() => navigation.navigate('OpenSales')}
+    />
+  );
+}
+
+function TerminalPill({
+  terminal,
+  onPress,
+}: {
+  terminal: Terminal | undefined;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  const isOnline = useShop((state) => state.isOnline);
+  const isLinked = useShop(({ business }) => Boolean(business?.linkedAt));
+
+  function describeTerminal(): { label: string; accessibilityLabel: string; dotTone?: Tone } {
+    if (!terminal)
+      return { label: 'No terminal', accessibilityLabel: 'No terminal', dotTone: 'neutral' };
+    const prefix = `Terminal: ${terminal.name}`;
+    if (!isLinked)
+      return {
+        label: 'Not linked',
+        accessibilityLabel: `${prefix}, not linked`,
+        dotTone: 'warning',
+      };
+    if (!isOnline)
+      return {
+        label: 'Offline',
+        accessibilityLabel: `${prefix}, no connection`,
+        dotTone: 'warning',
+      };
+    const { label: status, tone } = TERMINAL_BADGES[terminal.status];
+    return {
+      label: terminal.status === 'paired' ? terminal.name : `${status} · ${terminal.name}`,
+      accessibilityLabel: `${prefix}, ${status.toLowerCase()}`,
+      dotTone: tone,
+    };
+  }
+
+  return <Pill {...describeTerminal()} onPress={onPress} style={styles.terminal} />;
+}
+
+function SwitchUserButton(): ReactElement {
+  const styles = useStyles();
+  const { session } = useServices();
+  const name = useShop((state) => findSignedInStaff(state)?.name ?? '');
+  return (
+    <Touchable
+      aria-label={`${name}: lock or switch user`}
+      onPress={() => session.lock()}
+      style={styles.avatar}
+    >
+      <Avatar name={name} size={36} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  terminal: { flexShrink: 1 },
+  avatar: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Aligns the avatar, not its larger touch target, with the gutter.
+    marginHorizontal: -6,
+  },
+  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));
