@@ -1,12 +1,16 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorState } from './components/ErrorState';
-import { Screen } from './components/Screen';
-import { getErrorMessage } from './domain/AppError';
 import { RootNavigator } from './navigation/RootNavigator';
+import { IdleLockProvider } from './screens/auth/IdleLockProvider';
+import { RebuildCover } from './screens/recovery/RebuildCover';
+import { RenderErrorScreen } from './screens/recovery/RenderErrorScreen';
+import { StartupFailureScreen } from './screens/recovery/StartupFailureScreen';
+import { StorageWarningBar } from './screens/recovery/StorageWarningBar';
 import type { AppDependencies } from './services/AppDependencies';
 import { createServices } from './services/createServices';
 import { ServicesProvider, useServices } from './state/ServicesProvider';
@@ -14,6 +18,8 @@ import { useShop } from './state/useShop';
 import { useStartup } from './state/useStartup';
 import { ThemeProvider, useTheme } from './theme/ThemeProvider';
 import { useAppFonts } from './theme/useAppFonts';
+
+void SplashScreen.preventAutoHideAsync();
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
   const services = useMemo(() => createServices(dependencies), [dependencies]);
@@ -39,18 +45,28 @@ function AppContent(): ReactElement | null {
   const startup = useStartup(useServices());
   const areFontsReady = useAppFonts();
   const { scheme } = useTheme();
-  if (!areFontsReady || startup.status === 'loading') return null;
+  const isRebuilding = useShop(({ rebuildProgress }) => rebuildProgress !== null);
+  const hasContent = areFontsReady && (startup.status !== 'loading' || isRebuilding);
 
+  useEffect(() => {
+    if (hasContent) SplashScreen.hide();
+  }, [hasContent]);
+
+  if (!areFontsReady) return null;
   return (
-    <>
+    <RebuildCover>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {startup.status === 'ready' ? (
-        <RootNavigator />
-      ) : (
-        <Screen>
-          <ErrorState text={getErrorMessage(startup.error)} />
-        </Screen>
+      {startup.status === 'failed' && (
+        <StartupFailureScreen error={startup.error} onRetry={startup.retry} />
       )}
-    </>
+      {startup.status === 'ready' && (
+        <IdleLockProvider>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+            <RootNavigator />
+          </ErrorBoundary>
+          <StorageWarningBar />
+        </IdleLockProvider>
+      )}
+    </RebuildCover>
   );
 }
