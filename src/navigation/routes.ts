@@ -42,6 +42,8 @@ export type RouteParameters = {
   // Catalogue
   Catalogue: undefined;
   ProductEditor: { productId?: string } | undefined;
+  Categories: undefined;
+  CatalogueImport: undefined;
 
   // Settings
   Settings: undefined;

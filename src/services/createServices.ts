@@ -6,6 +6,7 @@ import { PairedTerminalService } from './account/PairedTerminalService';
 import type { AppDependencies } from './AppDependencies';
 import { IdleLock } from './auth/IdleLock';
 import { SessionService } from './auth/SessionService';
+import { CatalogueService } from './catalogue/CatalogueService';
 import { DocumentService } from './DocumentService';
 import { LookupService } from './payments/LookupService';
 import { TenderService } from './payments/TenderService';
@@ -24,6 +25,7 @@ export interface Services {
   staff: StaffService;
   documents: DocumentService;
   cart: CartService;
+  catalogue: CatalogueService;
   shifts: ShiftService;
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
@@ -47,6 +49,7 @@ export function createServices(dependencies: AppDependencies): Services {
     staff: new StaffService(context),
     documents,
     cart: new CartService(context),
+    catalogue: new CatalogueService(context),
     shifts: new ShiftService(context, lookups),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),
