@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { percentSchema, timestampSchema } from './fields';
 import { credentialSchema } from './staff';
+import { DAY_MS, getAgeMs } from './timestamp';
+
+const BACKUP_INTERVAL_MS = 7 * DAY_MS;
 
 export const businessSchema = z.object({
   id: z.string(),
@@ -61,4 +64,8 @@ export function createBusiness(
     lastBackupAt: null,
     ...fields,
   };
+}
+
+export function isBackupOverdue(business: Business, nowMs: number): boolean {
+  return getAgeMs(business.lastBackupAt ?? business.createdAt, nowMs) > BACKUP_INTERVAL_MS;
 }

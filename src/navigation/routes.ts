@@ -34,7 +34,7 @@ export type RouteParameters = {
   Shifts: undefined;
   CashMovement: { shiftId: string };
   CloseShift: { shiftId: string };
-  ShiftReport: { shiftId: string; isJustClosed?: boolean };
+  ShiftReport: { shiftId: string };
 
   // Reports
   Reports: undefined;

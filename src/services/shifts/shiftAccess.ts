@@ -3,10 +3,15 @@ import { hasUnresolvedPayment } from '../../domain/outstandingItems';
 import { isShiftMember, type Shift } from '../../domain/shift';
 import type { Staff } from '../../domain/staff';
 import type { ShopState } from '../../storage/ShopState';
-import { isManagerSignedIn, requireStaff } from '../access';
+import { findSignedInStaff, isManagerSignedIn, requireStaff } from '../access';
 
 export function canAccessShift(staff: Staff, shift: Shift): boolean {
   return staff.role === 'manager' || isShiftMember(shift, staff.id);
+}
+
+export function listAccessibleOpenShifts(state: ShopState): Shift[] {
+  const staff = findSignedInStaff(state);
+  return state.openShifts.filter((shift) => staff && canAccessShift(staff, shift));
 }
 
 export function assertShiftAccess(state: ShopState, shift: Shift): void {

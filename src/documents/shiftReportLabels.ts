@@ -1,0 +1,49 @@
+import { formatMoney } from '../domain/money';
+import type { OutstandingItem } from '../domain/outstandingItems';
+import type { CardDifference, Reconciliation, UncheckedReason } from '../domain/reconciliation';
+import type { ShiftReport } from '../domain/shiftReport';
+import { formatCount } from '../domain/text';
+
+export const OUTSTANDING_ITEM_LABELS: Record<OutstandingItem['kind'], string> = {
+  unresolved_payment: 'Card payment being checked',
+  abandoned_payment: 'Abandoned card payment',
+  part_payment: 'Paid on an unfinished sale',
+  money_owed: 'Owed to a customer',
+  pending_refund: 'Card refund on its way',
+  abandoned_refund: 'Abandoned card refund',
+  failed_refund: 'Card refund that failed',
+};
+
+export const UNCHECKED_REASON_LABELS: Record<UncheckedReason, string> = {
+  offline: 'There was no connection to the terminal service.',
+  account_unlinked: 'The terminal account wasn’t linked.',
+  no_answer: 'The terminal service didn’t answer.',
+  other_account: 'Some payments were taken on another terminal account.',
+  too_old: 'The terminal service keeps only the last 30 days.',
+};
+
+export function getShiftReportTitle({ closing }: ShiftReport): string {
+  return closing ? `Z-report ${closing.zReportNo}` : 'X-report';
+}
+
+export function getCashDifferenceLabel(differenceMinor: number): string {
+  if (differenceMinor === 0) return 'Exact';
+  return differenceMinor < 0 ? 'Short' : 'Over';
+}
+
+export function getReconciliationTitle({
+  differenceCount,
+  uncheckedReason,
+}: Reconciliation): string {
+  if (differenceCount > 0) return `${formatCount(differenceCount, 'difference')} from the terminal`;
+  return uncheckedReason ? 'Couldn’t check with the terminal' : 'Matches the terminal';
+}
+
+export function describeCardDifference(
+  { recordedMinor, providerMinor }: CardDifference,
+  currency: string,
+): string {
+  if (recordedMinor === null) return 'Paid on the terminal, missing here';
+  if (providerMinor === null) return 'Recorded here, not on the terminal';
+  return `Terminal took ${formatMoney(providerMinor, currency)}, recorded here as`;
+}
