@@ -5,6 +5,7 @@ import { formatInteger } from './text';
 export interface Currency {
   code: string;
   name: string;
+  countries: string[];
 }
 
 const CURRENCY_SYMBOLS: Record<string, string> = {
@@ -25,7 +26,11 @@ const NO_BREAK_SPACE = '\u00A0';
 const DECIMAL_COUNTS = new Map(isoCurrencies.map(({ code, digits }) => [code, digits]));
 
 export function listCurrencies(): Currency[] {
-  return isoCurrencies.map(({ code, currency }) => ({ code, name: currency }));
+  return isoCurrencies.map(({ code, currency, countries }) => ({
+    code,
+    name: currency.trim(),
+    countries,
+  }));
 }
 
 /** The ISO 4217 exponent. `Intl` differs from ISO 4217 for several currencies. */

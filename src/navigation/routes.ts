@@ -4,6 +4,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RouteParameters = {
   // Setup
   Welcome: undefined;
+  SetupShop: undefined;
+  SetupManager: undefined;
+  SetupPin: { managerName: string };
+  SetupRecoveryCode: undefined;
   Restore: undefined;
   LinkAccount: undefined;
   PairTerminal: undefined;
@@ -47,9 +51,15 @@ export type RouteParameters = {
 
   // Settings
   Settings: undefined;
+  BusinessDetails: undefined;
+  Currency: undefined;
+  TaxRates: undefined;
+  ReceiptFooter: undefined;
+  DeleteData: undefined;
   Backup: undefined;
   Terminals: undefined;
   Account: undefined;
+  ChangeLocation: undefined;
 
   // Staff and help
   Staff: undefined;

@@ -2,12 +2,15 @@ import { Mutex } from 'async-mutex';
 
 import type { Unsubscribe } from '../platform/interfaces';
 import { Database } from '../storage/Database';
+import { AccountService } from './account/AccountService';
 import { PairedTerminalService } from './account/PairedTerminalService';
+import { PairingService } from './account/PairingService';
 import type { AppDependencies } from './AppDependencies';
 import { IdleLock } from './auth/IdleLock';
 import { SessionService } from './auth/SessionService';
 import { CatalogueService } from './catalogue/CatalogueService';
 import { DocumentService } from './DocumentService';
+import { HistoryService } from './history/HistoryService';
 import { LookupService } from './payments/LookupService';
 import { TenderService } from './payments/TenderService';
 import { UnresolvedPaymentService } from './payments/UnresolvedPaymentService';
@@ -16,6 +19,8 @@ import { ReportExportService } from './reports/ReportExportService';
 import { ReportService } from './reports/ReportService';
 import { CartService } from './sales/CartService';
 import type { ServiceContext } from './ServiceContext';
+import { SettingsService } from './settings/SettingsService';
+import { SetupService } from './setup/SetupService';
 import { StaffService } from './staff/StaffService';
 import { ShiftService } from './shifts/ShiftService';
 
@@ -33,6 +38,11 @@ export interface Services {
   reports: ReportService;
   reportExports: ReportExportService;
   refunds: RefundService;
+  history: HistoryService;
+  setup: SetupService;
+  settings: SettingsService;
+  account: AccountService;
+  pairing: PairingService;
   terminals: PairedTerminalService;
 }
 
@@ -57,6 +67,11 @@ export function createServices(dependencies: AppDependencies): Services {
     reports: new ReportService(context),
     reportExports: new ReportExportService(context, documents),
     refunds: new RefundService(context, lookups.refundTracker),
+    history: new HistoryService(context),
+    setup: new SetupService(context),
+    settings: new SettingsService(context),
+    account: new AccountService(context),
+    pairing: new PairingService(context),
     terminals: new PairedTerminalService(context),
   };
 }

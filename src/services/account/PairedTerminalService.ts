@@ -1,7 +1,10 @@
-import { AppError } from '../../domain/AppError';
-import { listPairedTerminals } from '../../domain/terminal';
-import { requireStaff } from '../access';
-import type { ServiceContext } from '../ServiceContext';
+import { nameSchema, parseInput } from '../../domain/fields';
+import { listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { requireManager, requireStaff } from '../access';
+import { callProvider, unwrapResult } from '../callProvider';
+import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
+import { requireManagerOrSetup } from '../setup/setupAccess';
+import { requirePairedTerminal, stageTerminal, stageUnpair } from './terminalChanges';
 
 export class PairedTerminalService {
   constructor(private readonly context: ServiceContext) {}
@@ -9,9 +12,50 @@ export class PairedTerminalService {
   setDefaultTerminal(terminalId: string): Promise<void> {
     return this.context.database.transact((transaction) => {
       requireStaff(transaction.state);
-      if (!listPairedTerminals(transaction.state.terminals).some(({ id }) => id === terminalId))
-        throw new AppError('not_found', 'This terminal is no longer paired.');
+      requirePairedTerminal(transaction, terminalId);
       transaction.updateBusiness({ defaultTerminalId: terminalId });
+    });
+  }
+
+  renameTerminal(terminalId: string, name: string): Promise<void> {
+    return this.context.database.transact((transaction) => {
+      requireManagerOrSetup(transaction.state);
+      const terminal = requirePairedTerminal(transaction, terminalId);
+      stageTerminal(transaction, { ...terminal, name: parseInput(nameSchema, name) });
+    });
+  }
+
+  /** Local only: the provider has no call that unpairs a terminal. */
+  unpairTerminal(terminalId: string): Promise<void> {
+    return this.context.database.transact((transaction) => {
+      requireManager(transaction.state);
+      stageUnpair(transaction, requirePairedTerminal(transaction, terminalId));
+    });
+  }
+
+  async refreshStatuses(): Promise<void> {
+    const state = this.context.store.getState();
+    requireManager(state);
+    await Promise.all(
+      listPairedTerminals(state.terminals).map((terminal) => this.refreshStatus(terminal)),
+    );
+  }
+
+  private async refreshStatus({ id, deviceId }: Terminal): Promise<void> {
+    const status = unwrapResult(
+      await callProvider(this.context, (provider) => provider.getTerminalStatus(deviceId)),
+    );
+    if (status === 'unknown') return;
+    const changes: Partial<Terminal> =
+      status === 'online'
+        ? { status: 'paired', lastSeenAt: getCurrentTimestamp(this.context.clock) }
+        : { status: 'offline' };
+    await this.context.database.transact((transaction) => {
+      // The terminal can be renamed or unpaired while the request is in flight.
+      const terminal = listPairedTerminals(transaction.state.terminals).find(
+        (other) => other.id === id,
+      );
+      if (terminal) stageTerminal(transaction, { ...terminal, ...changes });
     });
   }
 }

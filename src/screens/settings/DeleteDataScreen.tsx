@@ -1,0 +1,67 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { DELETE_CONFIRMATION_WORD, deleteConfirmationSchema } from '../../domain/businessForms';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+import { useBackButton } from '../shared/useBackButton';
+import { UnresolvedWorkNotice } from '../terminals/UnresolvedWorkNotice';
+import { useBackupSummary } from './useBackupSummary';
+
+export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): ReactElement {
+  const { settings } = useServices();
+  const backupSummary = useBackupSummary();
+  const [confirmationText, setConfirmationText] = useState('');
+  const deleteAll = useAction(() => settings.deleteAllData(confirmationText));
+
+  return (
+    <Screen
+      title="Delete all local data"
+      leading={useBackButton()}
+      footer={
+        <>
+          {deleteAll.errorMessage ? <Notice tone="danger" text={deleteAll.errorMessage} /> : null}
+          <Button
+            variant="danger"
+            label="Delete everything"
+            isLoading={deleteAll.isRunning}
+            disabledReason={
+              deleteConfirmationSchema.safeParse(confirmationText).error?.issues[0]?.message
+            }
+            onPress={() => deleteAll.run()}
+          />
+        </>
+      }
+    >
+      <Notice
+        tone="danger"
+        title="This can’t be undone"
+        text="It erases every sale, shift report, product, staff member and export on this device, and unlinks your terminal account. Square keeps its own record of card payments."
+      />
+      <UnresolvedWorkNotice consequence="If you delete now, only your Square Dashboard will show whether the money moved." />
+      <Card isDivided>
+        <ListRow
+          icon={Archive}
+          title="Back up first"
+          subtitle={backupSummary}
+          hasChevron
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </Card>
+      <TextField
+        label={`Type ${DELETE_CONFIRMATION_WORD}`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}
