@@ -23,3 +23,12 @@ export function listLetterheadLines(
     ...details.map((text): PrintoutLine => ({ kind: 'centred', text })),
   ];
 }
+
+/** Puts a rule between the sections that have lines. */
+export function joinSections(sections: readonly PrintoutLine[][]): PrintoutLine[] {
+  return sections
+    .filter((section) => section.length > 0)
+    .flatMap((section, index): PrintoutLine[] =>
+      index === 0 ? section : [{ kind: 'rule' }, ...section],
+    );
+}

@@ -3,11 +3,12 @@ import { ENTRY_MODE_LABELS, formatCard } from '../domain/card';
 import { formatDateTime } from '../domain/dateLabels';
 import { formatMoney } from '../domain/money';
 import type { Payment } from '../domain/payment';
+import type { TaxedAmount } from '../domain/pricing';
 import type { Refund } from '../domain/refund';
 import { listTaxByRate, type Sale, type SaleLine } from '../domain/sale';
 import { formatDiscountLabel, formatLineLabel } from '../domain/saleLabels';
 import { getFirstName } from '../domain/text';
-import { listLetterheadLines, type Printout, type PrintoutLine } from './printout';
+import { joinSections, listLetterheadLines, type Printout, type PrintoutLine } from './printout';
 
 interface ReceiptInput {
   sale: Sale;
@@ -32,16 +33,11 @@ export function createReceipt({ sale, business, staffName, isCopy }: ReceiptInpu
     sale.payments
       .filter(({ status }) => status === 'approved')
       .flatMap((payment) => listPaymentLines(payment, currency)),
-    listTaxLines(sale, currency),
+    listTaxLines('Tax included', listTaxByRate(sale), currency),
     isCopy ? listRefundLines(sale.refunds, currency) : [],
     receiptFooter ? [{ kind: 'centred', text: receiptFooter }] : [],
   ];
-  const lines = sections
-    .filter((section) => section.length > 0)
-    .flatMap((section, index): PrintoutLine[] =>
-      index === 0 ? section : [{ kind: 'rule' }, ...section],
-    );
-  return { title, lines };
+  return { title, lines: joinSections(sections) };
 }
 
 /** Omits each entry whose value is null. */
@@ -106,11 +102,15 @@ function listPaymentLines(payment: Payment, currency: string): PrintoutLine[] {
   ];
 }
 
-function listTaxLines(sale: Sale, currency: string): PrintoutLine[] {
-  if (sale.taxMinor === 0) return [];
+export function listTaxLines(
+  heading: string,
+  amounts: readonly TaxedAmount[],
+  currency: string,
+): PrintoutLine[] {
+  if (amounts.every(({ taxMinor }) => taxMinor === 0)) return [];
   return [
-    { kind: 'heading', text: 'Tax included' },
-    ...listTaxByRate(sale).map(({ taxRatePct, amountMinor, taxMinor }): PrintoutLine => ({
+    { kind: 'heading', text: heading },
+    ...amounts.map(({ taxRatePct, amountMinor, taxMinor }): PrintoutLine => ({
       kind: 'row',
       label: `${taxRatePct}% on ${formatMoney(amountMinor - taxMinor, currency)}`,
       value: formatMoney(taxMinor, currency),

@@ -100,7 +100,7 @@ function listUnreturnedItems(sale: Sale): RefundItem[] {
     const { amountMinor = 0, taxMinor = 0 } = lineTotals[index] ?? {};
     itemsByLineId.set(lineId, { lineId, qty, taxRatePct, amountMinor, taxMinor });
   });
-  for (const { lineId, qty } of listReturnedItems(sale)) {
+  for (const { lineId, qty } of listReturnedItems(sale.refunds)) {
     const item = itemsByLineId.get(lineId);
     if (!item) continue;
     const returned = scaleItem(item, qty);
@@ -112,7 +112,7 @@ function listUnreturnedItems(sale: Sale): RefundItem[] {
 }
 
 /** A failure in a group releases its items. The rest of that group counts as a refund by amount. */
-function listReturnedItems({ refunds }: Sale): RefundItem[] {
+export function listReturnedItems(refunds: readonly Refund[]): RefundItem[] {
   const failedGroupIds = new Set(
     refunds.filter(({ status }) => status === 'failed').map(({ groupId }) => groupId),
   );

@@ -30,6 +30,9 @@ export type RouteParameters = {
   // History and refunds
   History: undefined;
   SaleDetail: { saleId: string };
+  Refund: { saleId: string };
+  /** `isCopy` is set when an earlier refund is opened again. */
+  RefundResult: { saleId: string; groupId: string; isCopy?: boolean };
   Attention: undefined;
 
   // Menu and shifts

@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { AttentionBanner } from '../shared/AttentionBanner';
 import { useBackButton } from '../shared/useBackButton';
 import { ShiftCard } from './ShiftCard';
 
@@ -75,6 +76,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
       actions={<HeaderAction icon={Lock} label="Lock" onPress={() => session.lock()} />}
     >
       <ShiftCard />
+      <AttentionBanner />
       {openSaleCount > 0 && (
         <Card isDivided>
           <ListRow

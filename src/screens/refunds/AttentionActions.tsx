@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorText } from '../../components/ErrorText';
+import type { AttentionItem } from '../../domain/attention';
+import { isOldEnoughToAbandon } from '../../domain/payment';
+import { SECOND_MS } from '../../domain/timestamp';
+import { useServices } from '../../state/ServicesProvider';
+import { useAction } from '../../state/useAction';
+import { useFormatMoney, useShop } from '../../state/useShop';
+import { useTicker } from '../../state/useTicker';
+import { ReasonDialog } from './ReasonDialog';
+import { formatDestination } from './refundLabels';
+
+interface ActionsProps {
+  item: AttentionItem;
+}
+
+const AGE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
+
+/** What a manager can do about `item`. */
+export function AttentionActions({ item }: ActionsProps): ReactElement | null {
+  switch (item.kind) {
+    case 'money_owed':
+      return <MoneyOwedActions item={item} />;
+    case 'refund_failed':
+      return <FailedRefundActions item={item} />;
+    case 'payment_unresolved':
+    case 'refund_pending':
+      return <UnresolvedActions item={item} />;
+    case 'payment_abandoned':
+    case 'refund_abandoned':
+      return null;
+  }
+}
+
+function MoneyOwedActions({ item }: ActionsProps): ReactElement {
+  const navigation = useNavigation();
+  const { refunds } = useServices();
+  const amount = useFormatMoney()(item.amountMinor);
+  const [dialog, setDialog] = useState<'repay' | 'settle' | null>(null);
+  const saleId = item.sale.id;
+  const repay = useAction(async () => {
+    const { groupId } = await refunds.repayPayment(saleId, item.recordId);
+    setDialog(null);
+    navigation.navigate('RefundResult', { saleId, groupId });
+  });
+
+  function closeDialog(): void {
+    setDialog(null);
+    repay.clearError();
+  }
+
+  return (
+    <>
+      <Button isCompact label="Refund to card" onPress={() => setDialog('repay')} />
+      <Button
+        isCompact
+        variant="secondary"
+        label="Mark as settled"
+        onPress={() => setDialog('settle')}
+      />
+      <ConfirmDialog
+        isVisible={dialog === 'repay'}
+        title={`Refund ${amount}?`}
+        message={`It goes back to ${formatDestination(item.payment)}. This can’t be undone.`}
+        confirmLabel="Confirm refund"
+        isLoading={repay.isRunning}
+        error={repay.errorMessage}
+        onConfirm={repay.run}
+        onCancel={closeDialog}
+      />
+      <ReasonDialog
+        isVisible={dialog === 'settle'}
+        title={`Mark ${amount} as settled?`}
+        message="Only do this if the customer has been paid back another way. If the money came from the drawer, record it as cash out too."
+        fieldLabel="How was it settled?"
+        confirmLabel="Confirm settled"
+        onSubmit={(reason) => refunds.settleExternally(saleId, item.recordId, reason)}
+        onClose={closeDialog}
+      />
+    </>
+  );
+}
+
+function FailedRefundActions({ item }: ActionsProps): ReactElement {
+  const { refunds } = useServices();
+  const acknowledge = useAction(() => refunds.acknowledgeFailure(item.sale.id, item.recordId));
+  return (
+    <>
+      {acknowledge.errorMessage && <ErrorText>{acknowledge.errorMessage}</ErrorText>}
+      <Button
+        isCompact
+        variant="secondary"
+        label="Mark as seen"
+        isLoading={acknowledge.isRunning}
+        onPress={acknowledge.run}
+      />
+    </>
+  );
+}
+
+function UnresolvedActions({ item }: ActionsProps): ReactElement {
+  const { lookups, refunds, unresolvedPayments } = useServices();
+  const isOnline = useShop((state) => state.isOnline);
+  const canAbandon = isOldEnoughToAbandon(item.createdAt, useTicker(AGE_CHECK_INTERVAL_MS).epochMs);
+  const [isAbandoning, setIsAbandoning] = useState(false);
+  const lookUp = useAction(() => lookups.lookUpAll('recent'));
+  const dialogProps =
+    item.kind === 'refund_pending'
+      ? {
+          title: 'Abandon this refund?',
+          message:
+            'It won’t be sent again, and it may not have reached the customer. Check it with your payment provider, and refund it there if it’s missing.',
+          confirmLabel: 'Abandon refund',
+          onSubmit: (reason: string) => refunds.abandonRefund(item.sale.id, item.recordId, reason),
+        }
+      : {
+          title: 'Abandon this payment?',
+          message:
+            'Its sale is voided. If the card turns out to have been charged, Tillway will show the money as owed to the customer.',
+          confirmLabel: 'Abandon payment',
+          onSubmit: (reason: string) => unresolvedPayments.abandonPayment(item.sale.id, reason),
+        };
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Abandon"
+          isDisabled={!canAbandon}
+          onPress={() => setIsAbandoning(true)}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={isOnline ? 'Check now' : 'Offline'}
+          isDisabled={!isOnline}
+          isLoading={lookUp.isRunning}
+          onPress={lookUp.run}
+        />
+      </ButtonRow>
+      {!canAbandon && (
+        <AppText variant="meta" tone="secondary">
+          You can abandon it 15 minutes after it was sent.
+        </AppText>
+      )}
+      <ReasonDialog
+        {...dialogProps}
+        isVisible={isAbandoning}
+        fieldLabel="Reason"
+        onClose={() => setIsAbandoning(false)}
+      />
+    </>
+  );
+}
