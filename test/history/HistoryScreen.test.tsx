@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton, renderSignedIn } from '../support/renderApp';
+import { createTestShop, type TestShop } from '../support/TestShop';
+
+const ROW_SUBTITLE = /^#\d+ · /;
+
+async function openHistory(shop: TestShop) {
+  await renderSignedIn(shop);
+  await pressButton('Menu');
+  await pressButton(/Sales history/);
+}
+
+test('the number of mounted rows stays bounded while scrolling', async () => {
+  await openHistory(await createTestShop({ saleCount: 600 }));
+  await screen.findByText(/^#600 · /);
+  await act(async () => {
+    fireEvent.scroll(screen.getByTestId('history-list'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 6_000 },
+        contentSize: { width: 400, height: 10_000 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+  });
+  expect(screen.queryByText(/^#600 · /)).toBeNull();
+  expect(screen.getAllByText(ROW_SUBTITLE).length).toBeLessThan(60);
+});
+
+test('a search finds the oldest receipt', async () => {
+  await openHistory(await createTestShop({ saleCount: 600 }));
+  fireEvent.changeText(await screen.findByLabelText('Receipt number or last 4 digits'), '1');
+  expect(await screen.findByText(/^#1 · /)).toBeOnTheScreen();
+});
+
+test('voiding a draft removes it from the list', async () => {
+  const shop = await createTestShop();
+  await shop.addAmount(500);
+  await shop.services.cart.saveForLater();
+  await openHistory(shop);
+  await pressButton(/Draft/);
+  await pressButton('Void');
+  await pressButton('Void sale');
+  expect(await screen.findByText('No sales yet')).toBeOnTheScreen();
+});
