@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen';
 import type { Payment } from '../../domain/payment';
-import { findBlockingPayment, isSaleOpen, type Sale } from '../../domain/sale';
+import type { Sale } from '../../domain/sale';
 import { listPairedTerminals } from '../../domain/terminal';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
@@ -29,8 +29,6 @@ export function PaymentScreen(): ReactElement | null {
   const hasPayment = payment !== undefined;
   const isCashOnly = sale?.isCashOnly ?? false;
 
-  usePreventRemove(Boolean(sale && isSaleOpen(sale) && findBlockingPayment(sale)), () => undefined);
-
   // "Serve next customer" empties the till, and "Take cash instead" puts a cash-only copy there.
   useFocusEffect(
     useCallback(() => {
@@ -48,9 +46,11 @@ function CardPayment({ sale, payment }: { sale: Sale; payment: Payment }): React
   const till = useTillNavigation();
   const { session } = useServices();
   const view = usePaymentView(sale, payment);
+  const isUnresolved = payment.resolution === 'unresolved';
+  // Effects run in order, so this guard is released before a follow-up command navigates.
+  usePreventRemove(isUnresolved, () => undefined);
   const commands = usePaymentCommands(sale, payment);
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
-  const isUnresolved = payment.resolution === 'unresolved';
   const closeOverlay = (): void => setOverlayName(null);
 
   const handlers: Record<PaymentAction, () => void> = {

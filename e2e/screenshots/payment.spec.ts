@@ -1,0 +1,193 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import { chargeCard, clickButton, expectHeading } from '../support/paymentSteps';
+import { pressDigits, signIn } from '../support/signIn';
+
+test.setTimeout(120_000);
+
+async function addProducts(page: Page): Promise<void> {
+  for (const name of [/^Flat white/, /^Flat white/, /^Almond croissant/, /^Iced tea/])
+    await clickButton(page, name);
+}
+
+function advanceClock(page: Page, durationMs: number): Promise<void> {
+  return page.evaluate((ms) => tillwayDev.advanceClock(ms), durationMs);
+}
+
+test('card payment', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+
+  await chargeCard(page, { kind: 'unresponsive' });
+  await captureScreen('payment-sending');
+  await advanceClock(page, 16_000);
+  await expectHeading(page, 'The terminal isn’t responding');
+  await captureScreen('payment-not-responding');
+  await clickButton(page, 'Change terminal');
+  await captureScreen('payment-change-terminal');
+
+  await page.evaluate(() => tillwayDev.terminal.setNextOutcome({ kind: 'hold' }));
+  await page.getByRole('radio', { name: 'Terrace' }).click();
+  await expectHeading(page, 'Waiting for card');
+  await captureScreenVariants('payment-waiting');
+  await expectAccessible(page);
+  await clickButton(page, 'Cancel');
+
+  await chargeCard(page, { kind: 'decline', reason: 'Insufficient funds' });
+  await expectHeading(page, 'Declined');
+  await captureScreenVariants('payment-declined');
+  await expectAccessible(page);
+
+  // The frozen clock holds each short stage until `advanceClock` is called.
+  await page.clock.setFixedTime(Date.now());
+  await chargeCard(page, { kind: 'approve' }, 'Retry');
+  await advanceClock(page, 2_100);
+  await expectHeading(page, 'Processing');
+  await captureScreen('payment-processing');
+  await advanceClock(page, 1_500);
+  await expectHeading(page, 'Approved');
+  await captureScreen('payment-approved');
+  await advanceClock(page, 2_000);
+  await expect(page.getByText('€13.30 paid')).toBeVisible();
+  await captureScreenVariants('receipt-card');
+  await expectAccessible(page);
+});
+
+test('closed checkouts', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+
+  await chargeCard(page, { kind: 'busy' });
+  await captureScreen('payment-rejected');
+  await chargeCard(page, { kind: 'buyer_cancels' }, 'Retry');
+  await expectHeading(page, 'Cancelled on the terminal');
+  await captureScreen('payment-customer-cancelled');
+
+  await chargeCard(page, { kind: 'hold' }, 'Retry');
+  await expectHeading(page, 'Waiting for card');
+  await advanceClock(page, 200_000);
+  await page.getByText('Total').click();
+  await advanceClock(page, 101_000);
+  await expectHeading(page, 'Time ran out');
+  await captureScreen('payment-expired');
+
+  await chargeCard(page, { kind: 'approve', amountMinor: 1000 }, 'Retry');
+  await expectHeading(page, 'Partly approved');
+  await captureScreen('payment-underpaid');
+  await clickButton(page, 'Continue');
+  await chargeCard(page, { kind: 'approve', amountMinor: 400 });
+  await expectHeading(page, 'The customer paid too much');
+  await captureScreen('payment-overpaid');
+  await clickButton(page, 'Continue');
+  await captureScreen('receipt-overpaid');
+  await clickButton(page, 'New sale');
+
+  await addProducts(page);
+  await page.evaluate(() => tillwayDev.terminal.configure({ cancelMode: 'card_wins' }));
+  await chargeCard(page, { kind: 'hold' });
+  await clickButton(page, 'Cancel');
+  await expectHeading(page, 'Paid before it was cancelled');
+  await captureScreen('payment-cancel-lost');
+});
+
+test('unresolved payments', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+  await clickButton(page, 'Cash');
+  await pressDigits(page, '500');
+  await clickButton(page, /^Take/);
+
+  await chargeCard(page, { kind: 'drop_network', isHeld: true });
+  await expectHeading(page, 'Checking with terminal…');
+  await captureScreenVariants('payment-checking');
+  await expectAccessible(page);
+  await clickButton(page, 'Take cash instead');
+  await captureScreen('payment-take-cash-instead');
+  await clickButton(page, 'Keep waiting');
+  await clickButton(page, 'Serve next customer');
+  await captureScreen('payment-serve-next');
+  await clickButton(page, 'Keep waiting');
+
+  await page.evaluate(() => {
+    tillwayDev.terminal.configure({ cancelMode: 'never_finishes' });
+    tillwayDev.setOnline(true);
+  });
+  await clickButton(page, 'Cancel');
+  await captureScreen('payment-cancelling');
+  await advanceClock(page, 16_000);
+  await expectHeading(page, 'Not cancelled yet');
+  await captureScreen('payment-cancel-overdue');
+
+  await page.evaluate(() => {
+    tillwayDev.setStorageFaults({ shouldFailWrites: true });
+    tillwayDev.terminal.revokeAccount();
+  });
+  await expectHeading(page, 'This device can’t save');
+  await captureScreen('payment-write-failed');
+  await page.evaluate(() => tillwayDev.setStorageFaults({}));
+  await expectHeading(page, 'Terminal account unlinked');
+  await captureScreen('payment-unlinked');
+});
+
+test('cash and split', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+
+  await clickButton(page, 'Cash');
+  await page.getByRole('radio', { name: '€20' }).click();
+  await captureScreenVariants('cash');
+  await expectAccessible(page);
+  await pressDigits(page, '500');
+  await captureScreen('cash-part-payment');
+  await clickButton(page, /^Take/);
+  await page.getByRole('radio', { name: 'Half' }).click();
+  await captureScreenVariants('split');
+  await expectAccessible(page);
+
+  await clickButton(page, 'Cash');
+  await page.getByRole('radio', { name: '€10' }).click();
+  await clickButton(page, /^Take/);
+  await captureScreen('split-change');
+  await clickButton(page, '2 payments');
+  await captureScreen('split-payments');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+
+  await clickButton(page, 'Cash');
+  await page.getByRole('radio', { name: '€5', exact: true }).click();
+  await clickButton(page, /^Take/);
+  await captureScreen('receipt-cash');
+  await clickButton(page, 'New sale');
+
+  await addProducts(page);
+  await chargeCard(page, { kind: 'buyer_cancels' });
+  await expectHeading(page, 'Cancelled on the terminal');
+  await clickButton(page, 'Cash');
+  await page.evaluate(() => tillwayDev.terminal.completeCheckout());
+  await advanceClock(page, 16_000);
+  await expect(page.getByText('The card went through after all')).toBeVisible();
+  await captureScreen('receipt-late-approval');
+});
+
+test('large amounts in yen', async ({ page, openApp, captureScreen }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ saleCount: 0, currency: 'JPY' });
+  await signIn(page);
+  await clickButton(page, 'Custom amount');
+  await pressDigits(page, '98765432');
+  await clickButton(page, /^Add ¥/);
+
+  await clickButton(page, 'Cash');
+  await captureScreen('cash-large');
+  await pressDigits(page, '12345678');
+  await clickButton(page, /^Take/);
+  await captureScreen('split-large');
+  await chargeCard(page, { kind: 'approve' });
+  await expect(page.getByText('¥98,765,432 paid')).toBeVisible({ timeout: 15_000 });
+  await captureScreen('receipt-large');
+});
