@@ -13,6 +13,7 @@ interface SearchFieldProps {
   label?: string;
   /** Focus stays in the field afterwards, so that a barcode scanner can send the next code. */
   onSubmit?: (text: string) => void;
+  onFocus?: () => void;
   inputMode?: 'search' | 'numeric';
   autoFocus?: boolean;
 }

@@ -25,6 +25,11 @@ export function searchProducts(products: readonly Product[], query: string): rea
   return entries.map((entry) => entry.product);
 }
 
+/** Builds the index ahead of a search, so that the first keystroke is as fast as the rest. */
+export function prepareProductSearch(products: readonly Product[]): void {
+  getSearchIndex(products);
+}
+
 export function findProductBySku(products: readonly Product[], sku: string): Product | undefined {
   const normalisedSku = normaliseSku(sku);
   return products.find(

@@ -51,7 +51,7 @@ export function CartLineRow({
   return (
     <View style={styles.row}>
       <Touchable
-        accessibilityHint="Changes the quantity or discount"
+        aria-label={`Edit ${line.name}, ${unitPrice} each${line.discount ? `, ${discountSize} off` : ''}`}
         onPress={onPress}
         style={[styles.name, line.name.length > INLINE_NAME_MAX_LENGTH && styles.longName]}
       >

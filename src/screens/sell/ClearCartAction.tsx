@@ -67,10 +67,8 @@ function getPaidByMethod(sale: Sale, method: PaymentMethod): number {
 function describeCancellation(sale: Sale, formatMoney: (amountMinor: number) => string): string {
   const cashMinor = getPaidByMethod(sale, 'cash');
   const cardMinor = getPaidByMethod(sale, 'card');
-  if (cashMinor + cardMinor === 0) {
-    const itemCount = formatCount(getItemCount(sale), 'item');
-    return `This removes ${itemCount}, worth ${formatMoney(sale.totalMinor)}.`;
-  }
+  if (cashMinor + cardMinor === 0)
+    return `This removes ${formatCount(getItemCount(sale), 'item')} from the till. It can’t be undone.`;
   return [
     cashMinor > 0 &&
       `Give the customer ${formatMoney(cashMinor)} back from the drawer. It is recorded as a cash refund.`,

@@ -8,9 +8,11 @@ import { AmountEntry } from '../../components/AmountEntry';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { ItemNameField } from './ItemNameField';
 import type { ApplyEdit } from './useCartEditor';
 
@@ -31,9 +33,7 @@ export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactEl
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Card isDivided>
-        <CataloguePrompt />
-      </Card>
+      <CataloguePrompt />
       <AmountEntry
         caption="Custom amount"
         currency={currency}
@@ -62,27 +62,34 @@ function CataloguePrompt(): ReactElement {
   const navigation = useNavigation();
   const isManager = useIsManager();
   const hasInactiveProducts = useShop(({ products }) => products.length > 0);
+  const isShortWindow = useIsShortWindow();
+  const title = hasInactiveProducts ? 'Put a product on sale' : 'Add your first product';
+  const openCatalogue = (): void =>
+    navigation.navigate(hasInactiveProducts ? 'Catalogue' : 'ProductEditor');
 
-  if (!isManager) {
+  if (!isManager) return <Notice icon={PackagePlus} text="A manager can add products." />;
+  if (isShortWindow) {
     return (
-      <ListRow
+      <Button
+        label={title}
         icon={PackagePlus}
-        iconTone="neutral"
-        title="No products yet"
-        subtitle="Type an amount to sell. A manager can add products."
+        variant="secondary"
+        isCompact
+        onPress={openCatalogue}
       />
     );
   }
-  const title = hasInactiveProducts ? 'Put a product on sale' : 'Add your first product';
   return (
-    <ListRow
-      icon={PackagePlus}
-      title={title}
-      accessibilityLabel={title}
-      subtitle="Or type an amount to sell now."
-      hasChevron
-      onPress={() => navigation.navigate(hasInactiveProducts ? 'Catalogue' : 'ProductEditor')}
-    />
+    <Card isDivided>
+      <ListRow
+        icon={PackagePlus}
+        title={title}
+        accessibilityLabel={title}
+        subtitle="Or type an amount to sell now."
+        hasChevron
+        onPress={openCatalogue}
+      />
+    </Card>
   );
 }
 
@@ -95,7 +102,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.gap,
+    paddingBottom: spacing.sm,
   },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.grid },
   name: { flex: 1 },

@@ -1,18 +1,17 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/product';
-import { findProductBySku, searchProducts } from '../../domain/productSearch';
+import { findProductBySku, prepareProductSearch, searchProducts } from '../../domain/productSearch';
 import { useServices } from '../../state/ServicesProvider';
 import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
@@ -33,30 +32,24 @@ const LABELLED_BUTTON_MIN_WIDTH = 360;
 
 export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): ReactElement {
   const styles = useStyles();
-  const { applyEdit } = editor;
-  const { cart, context } = useServices();
+  const { applyEdit, reportError } = editor;
+  const { cart } = useServices();
   const catalogue = useShop((state) => state.products);
   const filter = useProductFilter();
   const [amountSheet, setAmountSheet] = useModalState<{ product: Product | null }>();
-  const [scanMessage, setScanMessage] = useState<string | null>(null);
 
   const selectProduct = useCallback(
     (product: Product) => {
-      setScanMessage(null);
       if (product.isOpenPrice) setAmountSheet({ product });
       else applyEdit(() => cart.addProduct(product));
     },
     [applyEdit, cart, setAmountSheet],
   );
 
-  function changeSearchText(text: string): void {
-    setScanMessage(null);
-    filter.setSearchText(text);
-  }
-
   function submitSearch(submittedText: string): void {
     const text = submittedText.trim();
     const product = findProductBySku(catalogue, text);
+    // Enter after part of a name keeps its results. A number is always taken as a scanned code.
     const isNameSearch =
       !product && !/^\d+$/.test(text) && searchProducts(catalogue, text).length > 0;
     if (isNameSearch) return;
@@ -64,8 +57,7 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
     // The field is cleared after a failed scan too, or the next code would be appended to it.
     filter.setSearchText('');
     if (product?.active) return selectProduct(product);
-    context.haptics.playFeedback('error');
-    setScanMessage(
+    reportError(
       product
         ? `${product.name} isn’t on sale. Nothing was added.`
         : `No product has the SKU “${text}”. Nothing was added.`,
@@ -79,14 +71,14 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
           <SearchField
             placeholder="Name or SKU"
             value={filter.searchText}
-            onChangeText={changeSearchText}
+            onChangeText={filter.setSearchText}
+            onFocus={() => prepareProductSearch(catalogue)}
             onSubmit={submitSearch}
           />
         </View>
         <CustomAmountButton onPress={() => setAmountSheet({ product: null })} />
       </View>
-      {scanMessage ? <Notice tone="warning" text={scanMessage} /> : null}
-      {filter.categories.length > 0 && <CategoryPills filter={filter} />}
+      {filter.categories.length > 0 && filter.query === '' && <CategoryPills filter={filter} />}
       {filter.products.length === 0 ? (
         <NoProducts filter={filter} />
       ) : (

@@ -27,6 +27,7 @@ import { useModalState } from './useModalState';
 /** What the menu button, the title and the gutters need of the header's width. */
 const TITLE_AREA_WIDTH = 120;
 const ACTIONS_MAX_WIDTH = 300;
+const WORDED_COUNT_MIN_WIDTH = 390;
 
 export function SellHeader(): ReactElement {
   const styles = useStyles();
@@ -78,6 +79,7 @@ export function SellHeader(): ReactElement {
 
 function OpenSalesPill(): ReactElement | null {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < WORDED_COUNT_MIN_WIDTH;
   const openSales = useShop(useShallow(listOpenSales));
   if (openSales.length === 0) return null;
 
@@ -85,7 +87,7 @@ function OpenSalesPill(): ReactElement | null {
   const label = formatCount(openSales.length, 'open sale');
   return (
     <Pill
-      label={String(openSales.length)}
+      label={isNarrow ? String(openSales.length) : `${openSales.length} open`}
       accessibilityLabel={isChecking ? `${label}, a payment is being checked` : label}
       icon={isChecking ? undefined : CirclePause}
       dotTone={isChecking ? 'warning' : undefined}

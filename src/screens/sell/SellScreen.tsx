@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useShop } from '../../state/useShop';
 import { useIsTablet } from '../../theme/useIsTablet';
+import { ManagerAlert } from '../refunds/ManagerAlert';
+import { CartBar } from './CartBar';
 import { CART_PANE_WIDTH, CartPane } from './CartPane';
-import { CartSummaryButton } from './CartSummaryButton';
-import { CheckoutActions } from './CheckoutActions';
 import { EmptyCatalogue } from './EmptyCatalogue';
 import { ProductBrowser } from './ProductBrowser';
 import { SellHeader } from './SellHeader';
@@ -26,25 +25,18 @@ export function SellScreen(): ReactElement {
   const gridWidth = useWindowDimensions().width - (isTablet ? CART_PANE_WIDTH : 0);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / TILE_MIN_WIDTH));
 
-  const cartBar = (
-    <>
-      {editor.errorMessage ? <Notice tone="danger" text={editor.errorMessage} /> : null}
-      <CartSummaryButton />
-      <CheckoutActions />
-    </>
-  );
-
   return (
     <Screen
       isScrollable={false}
       isPadded={false}
       isFullWidth
       hasFooterBorder
-      footer={!isTablet && cartBar}
+      footer={!isTablet && <CartBar errorMessage={editor.errorMessage} />}
     >
       <View style={styles.panes}>
         <View style={styles.products}>
           <SellHeader />
+          <ManagerAlert />
           {products.some(({ active }) => active) ? (
             <ProductBrowser columnCount={columnCount} editor={editor} />
           ) : (

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import { sortCategories } from '../../domain/catalogue';
 import type { Category, Product } from '../../domain/product';
 import { searchProducts } from '../../domain/productSearch';
 import { useShop } from '../../state/useShop';
@@ -28,10 +29,7 @@ export function useProductFilter(): ProductFilter {
   const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
 
-  const categories = useMemo(
-    () => [...storedCategories].sort((a, b) => a.sortIndex - b.sortIndex),
-    [storedCategories],
-  );
+  const categories = useMemo(() => sortCategories(storedCategories), [storedCategories]);
   const query = searchText === '' ? '' : debouncedText.trim();
   const hasCategory = query === '' && categories.some(({ id }) => id === selectedCategoryId);
   const categoryId = hasCategory ? selectedCategoryId : null;

@@ -65,11 +65,6 @@ export class CartService {
     await this.applyEdit((sale) => updateCartLine(sale, lineId, changes));
   }
 
-  async setLineTaxRate(lineId: string, taxRatePct: number): Promise<void> {
-    const changes = { taxRatePct: parseInput(percentSchema, taxRatePct) };
-    await this.applyEdit((sale) => updateCartLine(sale, lineId, changes));
-  }
-
   /** Changes several fields of a line in one edit, so that a refusal changes none of them. */
   async updateLine(
     lineId: string,

@@ -1,0 +1,177 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import { pressDigits, signIn } from '../support/signIn';
+import { VIEWPORTS } from '../support/viewports';
+
+const LONG_NAME = 'Three-tier celebration cake with hand-piped sugar decoration';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function addProducts(page: Page, ...names: string[]) {
+  for (const name of names) await pressButton(page, new RegExp(`^${name}, `));
+}
+
+async function addCustomAmount(page: Page, digits: string, name: string) {
+  await pressButton(page, 'Custom amount');
+  await page.getByLabel('Name (optional)').fill(name);
+  await pressDigits(page, digits);
+  await page.getByRole('dialog').getByRole('button', { name: /^Add / }).click();
+}
+
+test('grid and cart', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await captureScreenVariants('sell-no-items');
+
+  await addProducts(page, 'Flat white', 'Flat white', 'Almond croissant', 'Orange juice');
+  await expectAccessible(page);
+  await captureScreenVariants('sell');
+
+  await pressButton(page, /^Current sale/);
+  await pressButton(page, /^Edit Orange juice/);
+  await page.getByRole('radio', { name: '10%' }).click();
+  await captureScreenVariants('sell-line-editor');
+  await page.getByLabel('Quantity').fill('10000');
+  await pressButton(page, 'Save');
+  await captureScreen('sell-line-editor-error');
+  await page.getByLabel('Quantity').fill('1');
+  await pressButton(page, 'Save');
+  await expectAccessible(page);
+  await captureScreenVariants('sell-cart');
+
+  await pressButton(page, 'Discount');
+  await page.getByRole('radio', { name: 'Amount off' }).click();
+  await page.getByLabel('Discount amount').fill('9999');
+  await captureScreen('sell-discount');
+  await pressButton(page, 'Apply discount');
+  await captureScreen('sell-cart-free');
+  await pressButton(page, 'Clear');
+  await captureScreen('sell-clear');
+});
+
+test('search, terminal and failures', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0, currency: 'JPY' });
+  await signIn(page);
+  const search = page.getByRole('searchbox');
+  await search.fill('lasagne');
+  await captureScreen('sell-no-results');
+
+  await search.clear();
+  await page.keyboard.type('1002\n1002\n1004\n5000112\n');
+  await expect(page.getByRole('button', { name: 'Current sale, 3 items' })).toBeVisible();
+  await expect(search).toBeFocused();
+  await captureScreen('sell-unknown-sku');
+
+  await pressButton(page, /^Terminal: /);
+  await captureScreen('sell-terminal-choice');
+  await page.getByRole('radio', { name: /Terrace/ }).click();
+
+  await page.evaluate(() => tillwayDev.setOnline(false));
+  await addProducts(page, 'Espresso');
+  await captureScreen('sell-offline');
+
+  await page.evaluate(() => {
+    tillwayDev.setOnline(true);
+    tillwayDev.setStorageFaults({ shouldFailWrites: true });
+  });
+  await addProducts(page, 'Espresso');
+  await captureScreen('sell-failed-save');
+});
+
+test('long names and large amounts', async ({ page, openApp, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await pressButton(page, 'Custom amount');
+  await pressDigits(page, '1250');
+  await captureScreenVariants('sell-custom-amount');
+  await pressButton(page, 'Add €12.50');
+  await addCustomAmount(page, '99999999', LONG_NAME);
+  await addProducts(page, 'Almond croissant');
+  await captureScreenVariants('sell-large');
+  await pressButton(page, /^Current sale/);
+  await captureScreenVariants('sell-cart-large');
+});
+
+test('empty catalogue', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0, productCount: 0 });
+  await signIn(page);
+  await expectAccessible(page);
+  await captureScreenVariants('sell-empty-catalogue');
+
+  await pressButton(page, /switch user$/);
+  await signIn(page, 'tom');
+  await pressDigits(page, '450');
+  await captureScreen('sell-empty-catalogue-cashier');
+});
+
+test('open sales', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page, 'Espresso', 'Cappuccino');
+  await pressButton(page, /^Current sale/);
+  await pressButton(page, 'Save for later');
+
+  await addProducts(page, 'Toastie', 'Iced tea');
+  await pressButton(page, 'Cash');
+  await pressDigits(page, '500');
+  await pressButton(page, /^Take /);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Current sale/);
+  await captureScreen('sell-cart-part-paid');
+  await pressButton(page, 'Cancel sale');
+  await captureScreen('sell-cancel-sale');
+  await pressButton(page, 'Keep sale');
+  await pressButton(page, 'Save for later');
+
+  await page.evaluate(() => {
+    tillwayDev.terminal.configure({ cancelMode: 'never_finishes' });
+    tillwayDev.terminal.setNextOutcome({ kind: 'drop_network', isHeld: true });
+  });
+  await addProducts(page, 'Flat white');
+  await pressButton(page, 'Charge €3.40');
+  await pressButton(page, 'Serve next customer');
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await page.evaluate(() => tillwayDev.setOnline(true));
+
+  await addProducts(page, 'Espresso');
+  await page.setViewportSize(VIEWPORTS.small);
+  await captureScreen('sell-open-sales-count-small');
+  await page.setViewportSize(VIEWPORTS.phone);
+  await pressButton(page, 'Charge €2.20');
+  await captureScreen('sell-terminal-in-use');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^3 open sales/);
+  await expectAccessible(page);
+  await captureScreenVariants('sell-open-sales');
+});
+
+test('cash-only sale and unlinked account', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0, productCount: 10_000 });
+  await signIn(page);
+  await page.getByRole('searchbox').fill('creme 49');
+  await addProducts(page, 'Crème brûlée tart no. 490');
+  await captureScreen('sell-search');
+
+  await page.evaluate(() =>
+    tillwayDev.terminal.setNextOutcome({ kind: 'drop_network', isHeld: true }),
+  );
+  await pressButton(page, /^Charge/);
+  await pressButton(page, 'Take cash instead');
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await pressButton(page, 'Back');
+  await page.evaluate(() => tillwayDev.setOnline(true));
+  await pressButton(page, /^Current sale/);
+  await captureScreen('sell-cart-cash-only');
+
+  await pressButton(page, 'Save for later');
+  await page.evaluate(() => tillwayDev.terminal.revokeAccount());
+  await addProducts(page, 'Crème brûlée tart no. 490');
+  await pressButton(page, /^Charge/);
+  await pressButton(page, 'Back to sale');
+  await captureScreen('sell-unlinked');
+});

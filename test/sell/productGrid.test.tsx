@@ -1,0 +1,95 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
+import { createTestShop } from '../support/TestShop';
+import { chooseOption, queryButton, scanCode, updateProduct } from './sellSupport';
+
+it('hides an inactive product', async () => {
+  const shop = await createTestShop();
+  await updateProduct(shop, 'Espresso', { active: false });
+  await renderSignedIn(shop);
+
+  expect(queryButton(/^Flat white/)).toBeOnTheScreen();
+  expect(queryButton(/^Espresso/)).toBeNull();
+});
+
+it('shows only the products of the chosen category', async () => {
+  await renderSignedIn(await createTestShop());
+  await chooseOption('Bakery');
+
+  expect(queryButton(/^Scone/)).toBeOnTheScreen();
+  expect(queryButton(/^Espresso/)).toBeNull();
+});
+
+it('searches every category, whichever is chosen', async () => {
+  await renderSignedIn(await createTestShop());
+  await chooseOption('Coffee');
+  fireEvent.changeText(screen.getByLabelText('Name or SKU'), 'CREME');
+
+  await waitFor(() => expect(queryButton(/^Crème brûlée tart/)).toBeOnTheScreen());
+  expect(queryButton(/^Espresso/)).toBeNull();
+});
+
+it('adds each scanned SKU and clears the field', async () => {
+  await renderSignedIn(await createTestShop());
+  await scanCode('1002');
+  await scanCode('1002');
+
+  expect(queryButton('Flat white, €3.40, 2 in sale')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name or SKU')).toHaveDisplayValue('');
+});
+
+it('reports an unknown SKU', async () => {
+  await renderSignedIn(await createTestShop());
+  await scanCode('100');
+
+  expect(screen.getByText('No product has the SKU “100”. Nothing was added.')).toBeOnTheScreen();
+});
+
+it('refuses the SKU of an inactive product', async () => {
+  const shop = await createTestShop();
+  await updateProduct(shop, 'Espresso', { active: false });
+  await renderSignedIn(shop);
+  await scanCode('1001');
+
+  expect(screen.getByText('Espresso isn’t on sale. Nothing was added.')).toBeOnTheScreen();
+});
+
+it('asks for the price of an open-price product', async () => {
+  const shop = await createTestShop();
+  await updateProduct(shop, 'Espresso', { isOpenPrice: true });
+  await renderSignedIn(shop);
+  await pressButton('Espresso, Enter price');
+  await pressDigits('175');
+  await pressButton('Add €1.75');
+
+  expect(queryButton('Charge €1.75')).toBeEnabled();
+});
+
+it('plays haptic feedback when a product is added', async () => {
+  const shop = await createTestShop();
+  await renderSignedIn(shop);
+  const previousCount = shop.platform.haptics.played.length;
+  await pressButton(/^Espresso/);
+
+  expect(shop.platform.haptics.played.slice(previousCount)).toEqual(['selection']);
+});
+
+it('reports a failed write and keeps the item in the cart', async () => {
+  const shop = await createTestShop();
+  await renderSignedIn(shop);
+  shop.platform.keyValueStore.shouldFailWrites = true;
+  await pressButton(/^Espresso/);
+
+  expect(screen.getByText(/the change isn’t saved/)).toBeOnTheScreen();
+  expect(queryButton('Charge €2.20')).toBeOnTheScreen();
+});
+
+it('lets a cashier sell an amount when the catalogue is empty', async () => {
+  await renderSignedIn(await createTestShop({ productCount: 0 }), 'tom');
+  await pressDigits('450');
+  await pressButton('Add to sale');
+
+  expect(queryButton('Charge €4.50')).toBeEnabled();
+  expect(queryButton('Add your first product')).toBeNull();
+});
