@@ -11,6 +11,17 @@ export function sortCategories(categories: readonly Category[]): Category[] {
   return [...categories].sort((a, b) => a.sortIndex - b.sortIndex);
 }
 
+/** Returns the categories in display order, with `moved` at `targetIndex` or the nearest end. */
+export function moveCategory(
+  categories: readonly Category[],
+  moved: Category,
+  targetIndex: number,
+): Category[] {
+  const reordered = sortCategories(categories).filter(({ id }) => id !== moved.id);
+  reordered.splice(Math.max(0, targetIndex), 0, moved);
+  return reordered.map((category, sortIndex) => ({ ...category, sortIndex }));
+}
+
 /** One group per category in display order, empty or not, and last the products without one. */
 export function groupProductsByCategory(
   products: readonly Product[],

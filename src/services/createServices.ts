@@ -8,6 +8,7 @@ import { PairingService } from './account/PairingService';
 import type { AppDependencies } from './AppDependencies';
 import { IdleLock } from './auth/IdleLock';
 import { SessionService } from './auth/SessionService';
+import { CatalogueFileService } from './catalogue/CatalogueFileService';
 import { CatalogueService } from './catalogue/CatalogueService';
 import { DocumentService } from './DocumentService';
 import { HistoryService } from './history/HistoryService';
@@ -31,6 +32,7 @@ export interface Services {
   documents: DocumentService;
   cart: CartService;
   catalogue: CatalogueService;
+  catalogueFiles: CatalogueFileService;
   shifts: ShiftService;
   tender: TenderService;
   unresolvedPayments: UnresolvedPaymentService;
@@ -60,6 +62,7 @@ export function createServices(dependencies: AppDependencies): Services {
     documents,
     cart: new CartService(context),
     catalogue: new CatalogueService(context),
+    catalogueFiles: new CatalogueFileService(context, documents),
     shifts: new ShiftService(context, lookups),
     tender: new TenderService(context, lookups.paymentTracker),
     unresolvedPayments: new UnresolvedPaymentService(context, lookups.paymentTracker),

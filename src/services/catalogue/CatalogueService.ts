@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/AppError';
-import { sortCategories } from '../../domain/catalogue';
+import { moveCategory } from '../../domain/catalogue';
 import {
   createCategoryFormSchema,
   createProductFormSchema,
@@ -69,17 +69,11 @@ export class CatalogueService {
     });
   }
 
-  /** `targetIndex` is in display order, and is clamped to the list. */
   moveCategory(categoryId: string, targetIndex: number): Promise<void> {
     return this.transactAsManager((transaction) => {
-      const moved = requireCategory(transaction.state.categories, categoryId);
-      const categories = sortCategories(transaction.state.categories).filter(
-        (category) => category !== moved,
-      );
-      categories.splice(Math.max(0, targetIndex), 0, moved);
-      transaction.saveRecords({
-        categories: categories.map((category, sortIndex) => ({ ...category, sortIndex })),
-      });
+      const { categories } = transaction.state;
+      const moved = requireCategory(categories, categoryId);
+      transaction.saveRecords({ categories: moveCategory(categories, moved, targetIndex) });
     });
   }
 
