@@ -112,7 +112,7 @@ test('with an unresolved payment', async ({
   await clickButton(page, /^Espresso/);
   await clickButton(page, /^Charge/);
   await clickButton(page, 'Serve next customer');
-  await page.getByRole('dialog').getByRole('button').first().click();
+  await clickButton(page, 'It’s clear');
   await openSettings(page);
 
   await clickButton(page, /^Currency/);

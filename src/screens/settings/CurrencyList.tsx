@@ -11,6 +11,8 @@ import { searchCurrencies } from '../../domain/shopCurrencies';
 import { useServices } from '../../state/ServicesProvider';
 import { createStyles } from '../../theme/createStyles';
 
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
+
 interface CurrencyListProps {
   selectedCode: string;
   onSelect: (code: string) => void;
@@ -20,10 +22,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
   const styles = useStyles();
   const { regionCurrency } = useServices().context.deviceInfo;
   const [query, setQuery] = useState('');
-  const currencies = searchCurrencies(
-    query,
-    regionCurrency ? [selectedCode, regionCurrency] : [selectedCode],
-  );
+  const currencies = searchCurrencies(query, [selectedCode, regionCurrency ?? '', ...COMMON_CODES]);
 
   return (
     <>

@@ -74,5 +74,5 @@ export function SetupFrame({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  headline: { marginTop: spacing.gutter },
+  headline: { marginTop: spacing.gutter, marginBottom: spacing.xs },
 }));

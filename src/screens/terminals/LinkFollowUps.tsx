@@ -35,7 +35,7 @@ export function LocationChoice({
 
   return (
     <LinkFrame
-      headline="Which location is this till in?"
+      headline="Where is this till?"
       errorMessage={flow.errorMessage}
       footer={
         <Button
@@ -68,7 +68,11 @@ export function NoLocation({ flow }: FollowUpProps): ReactElement {
             isLoading={flow.isRunning}
             onPress={() => flow.runStep(() => account.continueLink())}
           />
-          <Button variant="text" label="Use another account" onPress={flow.restart} />
+          <Button
+            variant="text"
+            label="Use another account"
+            onPress={() => flow.restart('different')}
+          />
         </>
       }
     >
@@ -109,7 +113,7 @@ export function CurrencyMismatch({
           <Button
             variant={isCurrencyLocked ? 'primary' : 'text'}
             label="Use another account"
-            onPress={flow.restart}
+            onPress={() => flow.restart('different')}
           />
         </>
       }

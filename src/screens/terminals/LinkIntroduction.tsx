@@ -2,7 +2,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,14 +17,8 @@ export function LinkIntroduction({ flow }: { flow: AccountLinkFlow }): ReactElem
   const { account } = useServices();
   const { accountName, locationId } = useBusiness();
   const isOnline = useShop((state) => state.isOnline);
-  const [isSwitchingAccount, setIsSwitchingAccount] = useState(false);
   const wasLinkedBefore = locationId !== null;
-  const isRelink = wasLinkedBefore && !isSwitchingAccount;
-
-  function toggleAccountSwitch(): void {
-    flow.restart();
-    setIsSwitchingAccount(!isSwitchingAccount);
-  }
+  const isRelink = wasLinkedBefore && flow.accountChoice === 'same';
 
   return (
     <LinkFrame
@@ -47,7 +41,7 @@ export function LinkIntroduction({ flow }: { flow: AccountLinkFlow }): ReactElem
               variant="text"
               label={isRelink ? 'Link a different account' : 'Keep the same account'}
               isDisabled={flow.isRunning}
-              onPress={toggleAccountSwitch}
+              onPress={() => flow.restart(isRelink ? 'different' : 'same')}
             />
           )}
         </>
@@ -67,7 +61,7 @@ export function LinkIntroduction({ flow }: { flow: AccountLinkFlow }): ReactElem
           text="Sign-in was cancelled. Try again when you’re ready."
         />
       )}
-      {isSwitchingAccount && (
+      {wasLinkedBefore && !isRelink && (
         <Notice
           tone="warning"
           title="A different account starts afresh"
