@@ -26,6 +26,9 @@ interface PinPadProps {
 }
 
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
+/** More dots than this are drawn closer together and in groups, to fit a narrow phone. */
+const MAX_UNGROUPED_DOT_COUNT = 8;
+const DOT_GROUP_SIZE = 4;
 
 export function PinPad({
   title,
@@ -39,6 +42,7 @@ export function PinPad({
   isDisabled,
 }: PinPadProps): ReactElement {
   const styles = useStyles();
+  const isGrouped = maxLength > MAX_UNGROUPED_DOT_COUNT;
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -61,13 +65,14 @@ export function PinPad({
           accessible
           role="img"
           aria-label={`Digits entered: ${value.length}`}
-          style={[styles.dots, shakeStyle]}
+          style={[styles.dots, isGrouped && styles.groupedDots, shakeStyle]}
         >
           {Array.from({ length: Math.max(minLength, value.length) }, (_, index) => (
             <View
               key={index}
               style={[
                 styles.dot,
+                isGrouped && index > 0 && index % DOT_GROUP_SIZE === 0 && styles.groupStart,
                 Boolean(error) && styles.invalidDot,
                 index < value.length && styles.filledDot,
               ]}
@@ -96,9 +101,11 @@ export function PinPad({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  container: { flexGrow: 1, gap: spacing.sm },
+  container: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.gap },
   dots: { flexDirection: 'row', gap: spacing.gutter },
+  groupedDots: { gap: 6 },
+  groupStart: { marginLeft: spacing.gap },
   dot: {
     width: 16,
     height: 16,

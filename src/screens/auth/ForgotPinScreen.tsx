@@ -71,7 +71,7 @@ function ManagerRecovery({ manager, recoveryCredential }: ManagerRecoveryProps):
       {verifiedCode === null ? (
         <CredentialPad
           title="Enter the recovery code"
-          hint="It’s the 12-digit code that you wrote down. Without it, ask another manager to reset your PIN."
+          hint="Use the 12 digits that you wrote down, or ask another manager to reset your PIN."
           credential={recoveryCredential}
           onSubmit={verifyCode}
         />

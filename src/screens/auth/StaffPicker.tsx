@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { ROLE_LABELS, type Staff } from '../../domain/staff';
 import { getFirstName } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
+import { spacing } from '../../theme/tokens';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
 
 interface StaffPickerProps {
@@ -15,8 +16,10 @@ interface StaffPickerProps {
   onSelect: (staffId: string) => void;
 }
 
-/** Up to this many cards share the row. More than that scroll sideways. */
+/** Up to this many cards share the row. More than that are sorted by name and scroll sideways. */
 const MAX_FITTED_COUNT = 3;
+/** Leaves part of the next card visible on common phone widths, which shows that the row scrolls. */
+const SCROLLING_CARD_WIDTH = 100;
 
 /** The first name, or the full name when a colleague has the same first name. */
 function getDisplayName(member: Staff, staff: readonly Staff[]): string {
@@ -31,8 +34,18 @@ export function StaffPicker({ staff, selectedId, onSelect }: StaffPickerProps): 
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
   const isFitted = staff.length <= MAX_FITTED_COUNT;
+  const orderedStaff = isFitted
+    ? staff
+    : [...staff].sort((left, right) => left.name.localeCompare(right.name));
+  const scrollViewRef = useRef<ScrollView>(null);
 
-  const cards = staff.map((member) => {
+  function scrollToSelection(): void {
+    const previousIndex = orderedStaff.findIndex(({ id }) => id === selectedId) - 1;
+    const x = Math.max(0, previousIndex) * (SCROLLING_CARD_WIDTH + spacing.grid);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
+  const cards = orderedStaff.map((member) => {
     const isSelected = member.id === selectedId;
     const name = getDisplayName(member, staff);
     const detail = member.pinHash === null ? 'PIN needed' : ROLE_LABELS[member.role];
@@ -74,7 +87,9 @@ export function StaffPicker({ staff, selectedId, onSelect }: StaffPickerProps): 
         <View style={styles.row}>{cards}</View>
       ) : (
         <ScrollView
+          ref={scrollViewRef}
           horizontal
+          onContentSizeChange={scrollToSelection}
           showsHorizontalScrollIndicator={false}
           style={styles.scroller}
           contentContainerStyle={[styles.row, styles.scrollerContent]}
@@ -86,7 +101,7 @@ export function StaffPicker({ staff, selectedId, onSelect }: StaffPickerProps): 
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   row: { flexDirection: 'row', gap: spacing.grid },
   scroller: { marginHorizontal: -spacing.gutter },
   scrollerContent: { paddingHorizontal: spacing.gutter },
@@ -101,8 +116,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   fittedCard: { flex: 1 },
-  // Leaves part of the next card visible on common phone widths, which shows that the row scrolls.
-  scrollingCard: { width: 100 },
+  scrollingCard: { width: SCROLLING_CARD_WIDTH },
   shortCard: { paddingVertical: spacing.sm },
   selectedCard: { borderColor: colors.accent },
   labels: { alignSelf: 'stretch' },

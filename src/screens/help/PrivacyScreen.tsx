@@ -23,6 +23,7 @@ const SECTIONS: readonly ArticleSection[] = [
     title: 'What’s sent',
     paragraphs: [
       'Tillway contacts only Square, the payment provider, over an encrypted connection. It sends what’s needed to link your account, pair terminals, and take or refund card payments: amounts, references and the reason for a refund. It doesn’t send your products or staff.',
+      'Linking opens Square’s sign-in in your browser, then a page that returns you to Tillway.',
     ],
   },
   {
@@ -34,7 +35,7 @@ const SECTIONS: readonly ArticleSection[] = [
   {
     title: 'Deleting your data',
     paragraphs: [
-      'A manager can delete everything on this device in “Settings”. That doesn’t affect Square’s own records, or files that you’ve already shared.',
+      'A manager can tap “Delete all local data” in “Settings”. That doesn’t affect Square’s own records, or files that you’ve already shared.',
     ],
   },
 ];

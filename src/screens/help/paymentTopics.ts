@@ -75,7 +75,7 @@ export const PAYMENT_TOPICS: readonly HelpTopic[] = [
       {
         title: 'If no answer ever comes',
         paragraphs: [
-          'After 15 minutes, a manager can stop waiting and give a reason. The sale is voided, and Tillway still reports it if the money arrives later.',
+          'After 15 minutes, a manager can open “Needs attention”, tap “Abandon” and give a reason. The sale is voided, and Tillway still reports it if the money arrives later.',
         ],
       },
     ],
@@ -116,7 +116,7 @@ export const PAYMENT_TOPICS: readonly HelpTopic[] = [
       {
         title: 'If the customer changes their mind',
         paragraphs: [
-          'You can’t change the items once a part is paid, but you can cancel the sale. Hand back any cash; a manager refunds the card part.',
+          'You can’t change the items once a part is paid, but you can tap “Cancel sale”. Hand back any cash; a manager refunds the card part.',
         ],
       },
     ],

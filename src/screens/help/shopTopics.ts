@@ -46,8 +46,8 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
       {
         title: 'Pair a terminal',
         steps: [
-          'As a manager, open “Settings” and link your terminal account if you haven’t yet.',
-          'Open “Terminals” and pair a terminal. Tillway shows a code.',
+          'As a manager, open “Settings”. Link your “Terminal account” if you haven’t yet.',
+          'Open “Terminals” and tap “Pair terminal”. Tillway shows a code.',
           'Type the code on the terminal. If it expires, tap “New code”.',
         ],
       },
@@ -74,7 +74,7 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
       {
         title: 'Back up every week',
         paragraphs: [
-          'If this device is lost or broken, its sales go with it. A manager can make a backup in “Settings”. Save the file somewhere other than this device.',
+          'If this device is lost or broken, its sales go with it. A manager can make one in “Settings”, under “Backup”. Save the file somewhere other than this device.',
         ],
       },
       {
