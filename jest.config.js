@@ -23,11 +23,6 @@ function createNativeProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper: {
-      ...preset.moduleNameMapper,
-      // Metro bundles the package's source. Its prebuilt output lacks the worklet transform.
-      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
-    },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
   };

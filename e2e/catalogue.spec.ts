@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures';
+import { openCatalogue, openCatalogueTool } from './support/openCatalogue';
 import { signIn } from './support/signIn';
 
 test('dragging a category stores its new position', async ({ page, openApp }) => {
   await openApp({ saleCount: 0 });
   await signIn(page);
-  for (const name of ['Menu', 'Catalogue', 'Manage', 'Categories']) {
-    await page.getByRole('button', { name }).click();
-  }
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await openCatalogue(page);
+  await openCatalogueTool(page, 'Categories');
 
   const target = (await page.getByRole('button', { name: 'Reorder Cold drinks' }).boundingBox())!;
   await page.getByRole('button', { name: 'Reorder Coffee' }).hover();

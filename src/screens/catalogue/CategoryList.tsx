@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useMemo, type ReactElement } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
 
 import type { Category } from '../../domain/product';
 import { CategoryRow } from './CategoryRow';
+
+/** The default enlarges a dragged row, and the list would clip its outline. */
+const CELL_ANIMATIONS = { transform: [] };
 
 interface CategoryListProps {
   categories: Category[];
@@ -19,22 +23,27 @@ export function CategoryList({
   onRename,
   onDelete,
 }: CategoryListProps): ReactElement {
+  // Leaves a sideways swipe to the navigator's back gesture.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]),
+    [],
+  );
   return (
-    <DraggableFlatList
+    <ReorderableList
       data={categories}
       keyExtractor={({ id }) => id}
-      containerStyle={{ flex: 1 }}
-      onDragEnd={({ from, to }) => {
+      panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      onReorder={({ from, to }) => {
         const category = categories[from];
         if (category) onMove(category, to);
       }}
-      renderItem={({ item, getIndex, drag }) => (
+      renderItem={({ item, index }) => (
         <CategoryRow
           category={item}
-          index={getIndex() ?? 0}
+          index={index}
           categoryCount={categories.length}
           productCount={productCounts.get(item.id) ?? 0}
-          startDrag={drag}
           onMove={(targetIndex) => onMove(item, targetIndex)}
           onRename={() => onRename(item)}
           onDelete={() => onDelete(item)}

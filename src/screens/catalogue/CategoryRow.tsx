@@ -2,6 +2,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { IconButton } from '../../components/IconButton';
 import { InitialsTile } from '../../components/InitialsTile';
@@ -16,7 +17,6 @@ interface CategoryRowProps {
   index: number;
   categoryCount: number;
   productCount: number;
-  startDrag: () => void;
   onMove: (targetIndex: number) => void;
   onRename: () => void;
   onDelete: () => void;
@@ -27,13 +27,13 @@ export function CategoryRow({
   index,
   categoryCount,
   productCount,
-  startDrag,
   onMove,
   onRename,
   onDelete,
 }: CategoryRowProps): ReactElement {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
+  const startDrag = useReorderableDrag();
   const moves = [
     { name: 'moveUp', label: 'Move up', targetIndex: index - 1 },
     { name: 'moveDown', label: 'Move down', targetIndex: index + 1 },

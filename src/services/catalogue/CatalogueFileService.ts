@@ -85,7 +85,7 @@ export class CatalogueFileService {
   }
 
   /** Stores every change or none. It plans again, so that a repeated call adds nothing. */
-  commitImport(parsed: ParsedCatalogue): Promise<ImportPlan> {
+  commitImport(parsed: Pick<ParsedCatalogue, 'rows' | 'rowErrors'>): Promise<ImportPlan> {
     return this.context.database.transact((transaction) => {
       requireManager(transaction.state);
       const plan = planImport(parsed, transaction.state, transaction.business.defaultTaxRatePct);

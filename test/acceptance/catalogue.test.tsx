@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createEmptyShop, listCatalogue } from '../catalogue/catalogueSupport';
+import { pressButton, renderSignedIn } from '../support/renderApp';
+import { createTestShop, type SampleStaffId, type TestShop } from '../support/TestShop';
+
+async function openCatalogue(shop: TestShop, staffId: SampleStaffId = 'maya') {
+  await renderSignedIn(shop, staffId);
+  await pressButton('Menu');
+  await pressButton(/Catalogue/);
+}
+
+function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+test('a product added with a new tax rate appears in the Sell grid with its price', async () => {
+  const shop = await createEmptyShop();
+  await shop.database.transact((transaction) =>
+    transaction.updateBusiness({ taxRatesPct: [0], defaultTaxRatePct: 0 }),
+  );
+  await openCatalogue(shop);
+
+  await pressButton('Add product');
+  typeText('Name', 'Coffee');
+  typeText('Price', '250');
+  typeText('Tax rate', '21');
+  await pressButton('Save product');
+  await pressButton('Back');
+  await pressButton(/^(Back|Close)$/);
+
+  expect(await screen.findByRole('heading', { name: 'Sell' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Coffee/ })).toHaveTextContent(/€2\.50/);
+  await shop.restart();
+  expect(listCatalogue(shop)).toMatchObject([{ name: 'Coffee', priceMinor: 250, taxRatePct: 21 }]);
+});
+
+test('a category created in the editor is selected', async () => {
+  await openCatalogue(await createEmptyShop());
+  await pressButton('Add product');
+
+  await pressButton('New category');
+  typeText('Category name', 'Gifts');
+  await pressButton('Save category');
+
+  expect(screen.getByRole('button', { name: 'Category: Gifts' })).toBeOnTheScreen();
+});
+
+test('leaving the editor with unsaved changes asks first', async () => {
+  await openCatalogue(await createEmptyShop());
+  await pressButton('Add product');
+  typeText('Name', 'Coffee');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a cashier can read the catalogue but has no control that edits it', async () => {
+  await openCatalogue(await createTestShop({ productCount: 1 }), 'tom');
+
+  expect(screen.getByText('1001 · 10% tax')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add product|Manage|Espresso/ })).toBeNull();
+});
+
+test('an accessibility action moves a category', async () => {
+  await openCatalogue(await createTestShop({ productCount: 0 }));
+  await pressButton('Manage');
+  await pressButton(/Categories/);
+
+  const handle = screen.getByRole('button', { name: 'Reorder Coffee, 1 of 4' });
+  await act(async () =>
+    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Reorder Coffee, 2 of 4' })).toBeOnTheScreen();
+});
+
+test('a file with unrecognised headings is imported after its columns are assigned', async () => {
+  const shop = await createEmptyShop();
+  shop.platform.filePicker.setFile({ name: 'lista.csv', content: 'Tuote;Hinta\nPulla;2,50' });
+  await openCatalogue(shop);
+  await pressButton('Import CSV');
+  await pressButton('Choose CSV file');
+
+  await pressButton(/^Name/);
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Tuote/ })));
+  await pressButton(/^Price/);
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Hinta/ })));
+  await pressButton('Review import');
+  await pressButton('Import 1 product');
+
+  await shop.restart();
+  expect(listCatalogue(shop)).toMatchObject([{ name: 'Pulla', priceMinor: 250 }]);
+});

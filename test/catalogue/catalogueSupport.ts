@@ -1,0 +1,31 @@
+import { listProductFields } from '../../src/domain/catalogue';
+import type { ProductForm } from '../../src/domain/catalogueForms';
+import { createTestShop, type TestShop } from '../support/TestShop';
+
+export async function createEmptyShop(currency = 'EUR') {
+  const shop = await createTestShop({ productCount: 0, currency });
+  await shop.database.transact((transaction) => transaction.saveRecords({ categories: [] }));
+  return shop;
+}
+
+export function createProductForm(fields: Partial<ProductForm> = {}): ProductForm {
+  return {
+    name: 'Bun',
+    priceMinor: 250,
+    isOpenPrice: false,
+    sku: '',
+    categoryName: null,
+    taxRatePct: '21',
+    active: true,
+    ...fields,
+  };
+}
+
+export function listCatalogue({ state }: TestShop) {
+  return listProductFields(state.products, state.categories);
+}
+
+export async function importCsv({ services: { catalogueFiles } }: TestShop, csvText: string) {
+  const { parsed } = await catalogueFiles.previewImport(csvText);
+  return catalogueFiles.commitImport(parsed);
+}
