@@ -72,5 +72,5 @@ function LookupRow({ terminal }: { terminal: Terminal | undefined }): ReactEleme
 
 function formatLastCheck(elapsedMs: number): string {
   const secondCount = Math.floor(elapsedMs / SECOND_MS);
-  return secondCount < 1 ? 'last checked just now' : `last checked ${secondCount}\u00A0s ago`;
+  return secondCount < 1 ? 'last checked just now' : `last checked ${secondCount}\u00A0s\u00A0ago`;
 }

@@ -19,14 +19,15 @@ interface PaymentStatusProps {
   view: PaymentView;
 }
 
-const STEPS_BEFORE_RESULT = ['Sending', 'Waiting for card', 'Processing'];
-
 export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): ReactElement {
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const isShortWindow = useIsShortWindow();
   const { icon, tone, motion, stepIndex } = STAGE_APPEARANCES[view.stage];
   const isPartPayment = payment.requestedMinor < sale.totalMinor;
+  const isDeclined = view.stage === 'declined';
+  // A small phone has no room for both the progress bar and the actions after a decline.
+  const hasRoomForSteps = !(isShortWindow && isDeclined);
 
   return (
     <View style={!isShortWindow && styles.container}>
@@ -39,7 +40,7 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
         </AmountText>
       </View>
       <StatusHalo icon={icon} tone={tone} motion={motion} size={isShortWindow ? 150 : undefined} />
-      <View style={styles.message}>
+      <View style={[styles.message, hasRoomForSteps && styles.steadyMessage]}>
         <AppText role="heading" aria-level={2} variant="figure" align="center">
           {view.title}
         </AppText>
@@ -47,9 +48,14 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
           {view.text}
         </AppText>
       </View>
-      {stepIndex !== undefined && (
+      {stepIndex !== undefined && hasRoomForSteps && (
         <StepProgress
-          steps={[...STEPS_BEFORE_RESULT, view.stage === 'declined' ? 'Declined' : 'Approved']}
+          steps={[
+            'Sending',
+            isShortWindow ? 'Waiting' : 'Waiting for card',
+            'Processing',
+            isDeclined ? 'Declined' : 'Approved',
+          ]}
           currentIndex={stepIndex}
           tone={tone}
         />
@@ -60,12 +66,12 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
 
 const useStyles = createStyles(({ spacing }) => ({
   container: { gap: spacing.gap, paddingTop: spacing.sm },
-  // The minimum fits two lines of text, so the progress bar does not move between steps.
   message: {
-    minHeight: 82,
-    maxWidth: 340,
+    maxWidth: 320,
     alignSelf: 'center',
     gap: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  // Fits two lines of text, so that the progress bar does not move between steps.
+  steadyMessage: { minHeight: 82 },
 }));

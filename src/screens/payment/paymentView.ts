@@ -153,7 +153,9 @@ function getActions(stage: PaymentStage, input: PaymentViewInput): PaymentAction
       return { primary: relink, secondary: ['takeCashInstead'], exit: 'serveNextCustomer' };
     case 'unlinked':
       return { primary: relink, secondary: ['cash'], exit: 'backToSale' };
+    // This advances by itself. A late press on a button here would land on "New sale".
     case 'approved':
+      return { secondary: [] };
     case 'approved_after_cancel':
     case 'overpaid':
     case 'underpaid':

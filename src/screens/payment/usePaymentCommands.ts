@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Payment } from '../../domain/payment';
@@ -24,7 +25,7 @@ export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommand
   const till = useTillNavigation();
   const pendingFollowUp = useRef<FollowUp | null>(null);
   const isOpen = payment.resolution === 'unresolved';
-  const isClosedUnpaid = !isOpen && payment.status !== 'approved';
+  const isFollowUpAllowed = useIsFocused() && !isOpen && payment.status !== 'approved';
   const amountMinor = payment.requestedMinor;
 
   async function performFollowUp(followUp: FollowUp): Promise<void> {
@@ -58,8 +59,8 @@ export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommand
     if (followUp) continuation.run(followUp);
   });
   useEffect(() => {
-    if (isClosedUnpaid) runPendingFollowUp();
-  }, [isClosedUnpaid]);
+    if (isFollowUpAllowed) runPendingFollowUp();
+  }, [isFollowUpAllowed]);
 
   return {
     // The provider binds a key to one checkout, so a closed checkout needs a new payment.

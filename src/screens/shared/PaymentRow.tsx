@@ -32,13 +32,18 @@ export function PaymentRow({ payment, isAmountShown = true }: PaymentRowProps): 
     <ListRow
       icon={isCash ? Banknote : ENTRY_MODE_ICONS[payment.entryMode ?? 'other']}
       iconTone={badge.tone}
-      title={hasCardDetails ? formatCard(payment) : PAYMENT_METHOD_LABELS[payment.method]}
+      title={hasCardDetails ? formatCardTitle(payment) : PAYMENT_METHOD_LABELS[payment.method]}
       subtitle={isCash ? describeCash(payment, formatMoney) : describeCard(payment)}
       value={isAmountShown ? formatMoney(payment.amountMinor) : undefined}
       valueTone={payment.status === 'approved' ? 'primary' : 'secondary'}
       badge={badge}
     />
   );
+}
+
+/** A no-break space keeps the last 4 digits on the same line as their mask. */
+function formatCardTitle(payment: Payment): string {
+  return formatCard(payment).replace('• ', '•\u00A0');
 }
 
 function getBadge(payment: Payment): BadgeProps {
