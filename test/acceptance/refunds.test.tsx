@@ -3,15 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, renderSignedIn } from '../support/renderApp';
 import { createTestShop, type SampleStaffId } from '../support/TestShop';
 
+async function openFirstReceipt() {
+  await pressButton('Menu');
+  await pressButton(/Sales history/);
+  await pressButton(/#1 ·/);
+}
+
 async function openCardSale(staffId: SampleStaffId) {
   const shop = await createTestShop();
   const sale = await shop.sellByCard(500);
   shop.services.cart.startNextSale();
   await shop.clock.advanceBy(0);
   await renderSignedIn(shop, staffId);
-  await pressButton('Menu');
-  await pressButton(/Sales history/);
-  await pressButton(/#1 ·/);
+  await openFirstReceipt();
   return { shop, sale };
 }
 
@@ -61,4 +65,24 @@ test('a manager sees an overpayment on the Sell screen', async () => {
   await shop.clock.advanceBy(0);
   await renderSignedIn(shop);
   expect(await screen.findByText('1 customer is owed money')).toBeOnTheScreen();
+});
+
+test('with two drawers open, a cash refund comes from the one that the manager chooses', async () => {
+  const shop = await createTestShop();
+  const sale = await shop.sellByCash(500);
+  shop.services.cart.startNextSale();
+  const shiftId = await shop.database.transact((transaction) => {
+    const id = transaction.takeShiftId();
+    transaction.saveShift({ ...shop.state.openShifts[0]!, id, staffId: 'tom', joinedStaffIds: [] });
+    return id;
+  });
+  await renderSignedIn(shop);
+  await openFirstReceipt();
+  await enterRefundAmount('200');
+  await pressButton(/Pay the cash from/);
+  fireEvent.press(screen.getByRole('radio', { name: /Tom.*drawer/ }));
+  await pressButton('Refund €2.00');
+  await pressButton('Confirm refund');
+  await screen.findByText('Refund complete');
+  expect((await shop.database.getSale(sale.id)).refunds).toMatchObject([{ ledgerId: shiftId }]);
 });

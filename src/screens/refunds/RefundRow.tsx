@@ -31,6 +31,7 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
       value={formatMoney(-refund.amountMinor)}
       valueTone={refund.status === 'failed' ? 'secondary' : 'primary'}
       badge={badge}
+      hasChevron={onPress !== undefined}
       onPress={onPress}
     />
   );

@@ -113,7 +113,7 @@ function RefundEditor({ sale, quote, reloadQuote }: RefundEditorProps): ReactEle
 
   return (
     <Screen
-      title={`Refund #${sale.receiptNo}`}
+      title={`Refund for #${sale.receiptNo}`}
       leading={useBackButton()}
       footer={isRefundable && footer}
     >
