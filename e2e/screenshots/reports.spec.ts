@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { createRange } from '../../src/domain/collections';
+import { createEmptyTotals, type Totals } from '../../src/domain/totals';
+import { getDayKey } from '../../src/storage/keys';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/signIn';
@@ -102,4 +105,59 @@ test('reports without figures', async ({ page, openApp, captureScreen }) => {
   await choosePeriod(page, 'Week');
   await expect(page.getByText('Couldn’t load this report')).toBeVisible();
   await captureScreen('reports-error');
+});
+
+/** A shop that trades all night, with large amounts and every kind of exception. */
+function createExtremeTotals(): Totals {
+  const createTally = (amountMinor: number, count = 1) => ({ count, amountMinor });
+  const sales = createTally(99_999_999, 12_345);
+  const card = createTally(80_005_000);
+  const hours = createRange(0, 24).map((hour) => [
+    hour,
+    createTally(3_000_000 + (hour % 7) * 400_000, 514),
+  ]);
+  return {
+    ...createEmptyTotals(),
+    sales,
+    discountMinor: 1_234_567,
+    refunds: createTally(1_100_000),
+    overpayments: createTally(2_500),
+    voidedSales: createTally(1_500),
+    repayments: createTally(4_000),
+    paymentsByMethod: { card, cash: createTally(19_999_999) },
+    paymentsByCardBrand: { amex: card },
+    paymentsByEntryMode: { wallet: card },
+    refundsByMethod: { card: createTally(1_104_000) },
+    salesByStaff: { maya: sales },
+    salesByHour: Object.fromEntries(hours),
+    taxByRate: {
+      8.875: {
+        salesMinor: 99_999_999,
+        taxMinor: 8_151_550,
+        refundedMinor: 1_100_000,
+        refundedTaxMinor: 89_667,
+      },
+    },
+  };
+}
+
+test('extreme figures on a small phone', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  const dayRecord = { totals: createExtremeTotals(), netByMinute: {}, saleIds: [] };
+  await page.evaluate((entries) => tillwayDev.store.setMany(entries), {
+    [getDayKey('2027-01-15')]: JSON.stringify(dayRecord),
+  });
+  await signIn(page);
+  await openReports(page);
+  await page.setViewportSize(VIEWPORTS.small);
+  await captureScreen('reports-extreme');
+
+  await page.getByRole('button', { name: 'Next hour' }).click();
+  await expect(page.getByText('07:00 · €30,000.00 · 514 sales')).toBeVisible();
+  await scrollToHeading(page, 'By hour');
+  await captureScreen('reports-extreme-chart');
+  await scrollToHeading(page, 'Money taken');
+  await captureScreen('reports-extreme-money');
+  await scrollToHeading(page, 'Tax by rate');
+  await captureScreen('reports-extreme-tax');
 });

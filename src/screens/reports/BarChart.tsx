@@ -27,6 +27,7 @@ const BAR_WIDTH_RATIO = 0.8;
 const MIN_TAPPABLE_WIDTH = 24;
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_LABEL_GAP = 10;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Gross sales over time. The tallest bar is selected until the user taps another. */
 export function BarChart({ unit, points }: BarChartProps): ReactElement {
@@ -41,7 +42,7 @@ export function BarChart({ unit, points }: BarChartProps): ReactElement {
   const columnWidth = width / points.length;
 
   const describePoint = ({ label, amountMinor, count }: SeriesPoint): string =>
-    `${label} · ${formatMoney(amountMinor)} · ${formatCount(count, 'sale')}`;
+    `${label} · ${formatMoney(amountMinor)} · ${formatCount(count, 'sale').replace(' ', NO_BREAK_SPACE)}`;
   const readout = selectedPoint && describePoint(selectedPoint);
   const hasStepButtons = width > 0 && columnWidth < MIN_TAPPABLE_WIDTH;
 

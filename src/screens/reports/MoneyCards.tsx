@@ -26,7 +26,7 @@ export function MoneyTakenCard({ totals }: { totals: Totals }): ReactElement {
         amountMinor={carriedMinor}
       />
       <SummaryRow
-        label="Card and cash taken"
+        label="Total taken"
         value={formatMoney(sumBreakdown(paymentsByMethod))}
         emphasis="total"
       />

@@ -17,10 +17,21 @@ import { getNetMinor } from '../../domain/totals';
 import { useFormatMoney } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 
+/** Longer amounts do not fit four to a row on a phone, so they are set two by two. */
+const MAX_ROW_AMOUNT_LENGTH = '€9,999.99'.length;
+
 export function SummaryCard({ report }: { report: Report }): ReactElement {
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const { period, totals, comparison } = report;
+  const gross = formatMoney(totals.sales.amountMinor);
+  const isGrid = gross.length > MAX_ROW_AMOUNT_LENGTH;
+  const stats = [
+    { label: 'Sales', value: formatInteger(totals.sales.count) },
+    { label: 'Gross', value: gross },
+    { label: 'Refunds', value: formatMoney(totals.refunds.amountMinor) },
+    { label: 'Average', value: formatMoney(getAverageSaleMinor(totals)) },
+  ];
   return (
     <Card>
       <Stat
@@ -41,10 +52,11 @@ export function SummaryCard({ report }: { report: Report }): ReactElement {
         <Divider />
       </View>
       <StatRow>
-        <Stat label="Sales" value={formatInteger(totals.sales.count)} />
-        <Stat label="Gross" value={formatMoney(totals.sales.amountMinor)} />
-        <Stat label="Refunds" value={formatMoney(totals.refunds.amountMinor)} />
-        <Stat label="Average" value={formatMoney(getAverageSaleMinor(totals))} />
+        {stats.map((stat) => (
+          <View key={stat.label} style={isGrid ? styles.gridCell : styles.rowCell}>
+            <Stat {...stat} />
+          </View>
+        ))}
       </StatRow>
     </Card>
   );
@@ -60,5 +72,7 @@ function getChangeBadge(changePct: number): BadgeProps {
 const useStyles = createStyles(({ spacing }) => ({
   comparison: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   baseline: { flex: 1 },
+  rowCell: { flexGrow: 1 },
+  gridCell: { flexGrow: 1, flexBasis: '40%' },
   divider: { paddingVertical: spacing.xs },
 }));

@@ -44,7 +44,7 @@ export function DateRangeSheet({
 }
 
 /** The sheet's body. The first tap selects one day, and a second extends it to a range. */
-export function DateRangePicker({ range, onSelect }: DateRangePickerProps): ReactElement {
+function DateRangePicker({ range, onSelect }: DateRangePickerProps): ReactElement {
   const [selection, setSelection] = useState(range);
   const [anchorDay, setAnchorDay] = useState<Day | null>(null);
 

@@ -13,6 +13,7 @@ import { listDays, type DayRange } from '../../domain/dayRange';
 import { getMonth, type Day } from '../../domain/timestamp';
 import { useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 
 interface RangeCalendarProps {
   range: DayRange | null;
@@ -27,6 +28,7 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 export function RangeCalendar({ range, onDayPress }: RangeCalendarProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const isShortWindow = useIsShortWindow();
   const markedDates = Object.fromEntries(
     (range ? listDays(range) : []).map((day) => [
       day,
@@ -43,7 +45,7 @@ export function RangeCalendar({ range, onDayPress }: RangeCalendarProps): ReactE
       customHeader={MonthHeader}
       dayComponent={DayCell}
       theme={CALENDAR_THEME}
-      style={styles.calendar}
+      style={[styles.calendar, !isShortWindow && styles.sixWeeks]}
       onDayPress={({ dateString }) => onDayPress(dateString)}
     />
   );
@@ -133,6 +135,8 @@ function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactElement | 
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   calendar: { paddingLeft: 0, paddingRight: 0 },
+  // The height of the longest month, so that the arrows stay under the thumb while paging.
+  sixWeeks: { minHeight: 372 },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: spacing.xs },
   fill: { flex: 1 },
