@@ -75,7 +75,7 @@ export const PAYMENT_TOPICS: readonly HelpTopic[] = [
       {
         title: 'If no answer ever comes',
         paragraphs: [
-          'After 15 minutes, a manager can open “Needs attention”, tap “Abandon” and give a reason. The sale is voided, and Tillway still reports it if the money arrives later.',
+          'After 15 minutes, a manager can find the payment under “Needs attention”, tap “Abandon” and give a reason. The sale is voided, and Tillway still reports it if the money arrives later.',
         ],
       },
     ],

@@ -47,7 +47,7 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
         title: 'Pair a terminal',
         steps: [
           'As a manager, open “Settings”. Link your “Terminal account” if you haven’t yet.',
-          'Open “Terminals” and tap “Pair terminal”. Tillway shows a code.',
+          'Open “Terminals” and tap “Pair a terminal”. Tillway shows a code.',
           'Type the code on the terminal. If it expires, tap “New code”.',
         ],
       },
