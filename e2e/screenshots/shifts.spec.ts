@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { chargeCard, clickButton } from '../support/paymentSteps';
 import { pressDigits, signIn } from '../support/signIn';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function showText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).last().scrollIntoViewIfNeeded();
@@ -20,41 +17,41 @@ test('a day from the menu to the Z-report', async ({
 }) => {
   await openApp({ saleCount: 500 });
   await signIn(page);
-  await pressButton(page, 'Menu');
+  await clickButton(page, 'Menu');
   await captureScreenVariants('menu');
   await expectAccessible(page);
 
-  await pressButton(page, 'Cash in / out');
-  await pressButton(page, 'Record cash out');
+  await clickButton(page, 'Cash in / out');
+  await clickButton(page, 'Record cash out');
   await captureScreen('shift-cash-invalid');
-  await page.getByLabel('Amount').fill('1200');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1200');
   await page.getByLabel('Reason').fill('Milk from the corner shop');
-  await pressButton(page, 'Record cash out');
+  await clickButton(page, 'Record cash out');
   await expect(page.getByText('€12.00 paid out.')).toBeVisible();
   await captureScreenVariants('shift-cash');
   await expectAccessible(page);
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
-  await pressButton(page, /^Shifts/);
+  await clickButton(page, /^Shifts/);
   await captureScreenVariants('shifts');
   await expectAccessible(page);
-  await pressButton(page, /Maya’s shift/);
+  await clickButton(page, /Maya’s shift/);
   await captureScreen('shift-x-report');
 
-  await pressButton(page, 'Close shift');
+  await clickButton(page, 'Close shift');
   await expect(page.getByText('Matches the terminal')).toBeVisible();
   await captureScreen('shift-close-empty');
   await page.getByLabel('Counted cash').fill('14000');
   await captureScreenVariants('shift-close');
   await expectAccessible(page);
-  await pressButton(page, 'Close shift');
+  await clickButton(page, 'Close shift');
   await captureScreen('shift-close-confirm');
-  await pressButton(page, 'Close anyway');
+  await clickButton(page, 'Close anyway');
   await expect(page.getByText('Shift closed')).toBeVisible();
   await captureScreen('shift-closed');
 
-  await pressButton(page, 'Done');
-  await pressButton(page, /^Today/);
+  await clickButton(page, 'Done');
+  await clickButton(page, /^Today/);
   await captureScreenVariants('shift-z-report');
   await expectAccessible(page);
   await showText(page, 'Sales by cashier');
@@ -71,28 +68,28 @@ test('opening and joining a shift', async ({
 }) => {
   await openApp({ saleCount: 0, currency: 'JPY' });
   await signIn(page);
-  await pressButton(page, 'Menu');
-  await pressButton(page, /^Shifts/);
+  await clickButton(page, 'Menu');
+  await clickButton(page, /^Shifts/);
   await captureScreen('shifts-empty');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Close shift');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Close shift');
   await page.getByLabel('Counted cash').fill('10000');
-  await pressButton(page, 'Close shift');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Close shift');
+  await clickButton(page, 'Done');
   await captureScreen('menu-no-shift');
 
-  await pressButton(page, 'Lock');
+  await clickButton(page, 'Lock');
   await signIn(page);
   await pressDigits(page, '99999999');
   await captureScreenVariants('shift-open');
   await expectAccessible(page);
-  await pressButton(page, 'Open shift');
-  await pressButton(page, 'Menu');
-  await pressButton(page, 'Lock');
+  await clickButton(page, 'Open shift');
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Lock');
   await signIn(page, 'tom');
   await captureScreenVariants('shift-join');
-  await pressButton(page, /Join Maya’s shift/);
-  await pressButton(page, 'Menu');
+  await clickButton(page, /Join Maya’s shift/);
+  await clickButton(page, 'Menu');
   await captureScreen('menu-cashier');
 });
 
@@ -105,8 +102,8 @@ test('closing with problems', async ({ page, openApp, captureScreen }) => {
     ]);
   });
   await signIn(page, 'tom');
-  await pressButton(page, 'Menu');
-  await pressButton(page, 'Close shift');
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Close shift');
   await showText(page, /Compare the card total/);
   await captureScreen('shift-close-difference');
 
@@ -116,15 +113,33 @@ test('closing with problems', async ({ page, openApp, captureScreen }) => {
 
   await page.evaluate(() => tillwayDev.setStorageFaults({ shouldFailWrites: true }));
   await page.getByLabel('Counted cash').fill('1');
-  await pressButton(page, 'Close shift');
-  await pressButton(page, 'Close anyway');
+  await clickButton(page, 'Close shift');
+  await clickButton(page, 'Close anyway');
   await expect(page.getByText(/Couldn’t save/).last()).toBeVisible();
   await captureScreen('shift-close-failed');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
   await page.evaluate(() => tillwayDev.setStorageFaults({ shouldFailReads: true }));
-  await pressButton(page, 'Cash in / out');
+  await clickButton(page, 'Cash in / out');
   await expect(page.getByText('This didn’t load')).toBeVisible();
   await captureScreen('shift-error');
+});
+
+test('closing with an unresolved payment', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 3 });
+  await signIn(page, 'tom');
+  await clickButton(page, /^Espresso/);
+  await chargeCard(page, { kind: 'drop_network' });
+  await clickButton(page, 'Serve next customer');
+  await clickButton(page, 'It’s clear');
+  await clickButton(page, 'Menu');
+  await captureScreen('menu-open-sales');
+  await clickButton(page, 'Close shift');
+  await captureScreen('shift-close-refused');
+
+  await page.evaluate(() => tillwayDev.setOnline(true));
+  await expect(page.getByText('Matches the terminal')).toBeVisible();
+  await expect(page.getByText('Card payment being checked')).toBeHidden();
+  await captureScreen('shift-close-resolved');
 });

@@ -31,12 +31,6 @@ export function listOutstandingItems(sale: Sale): OutstandingItem[] {
   ];
 }
 
-export function hasUnresolvedPayment(activeSales: readonly Sale[], shiftId: string): boolean {
-  return activeSales.some(({ payments }) =>
-    payments.some((payment) => payment.shiftId === shiftId && isPaymentBlocking(payment)),
-  );
-}
-
 function listPaymentItems(sale: Sale, payment: Payment): OutstandingItem[] {
   const createItem = (kind: OutstandingItem['kind'], amountMinor: number): OutstandingItem => ({
     kind,

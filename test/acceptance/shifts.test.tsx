@@ -8,9 +8,9 @@ it('closes a shift with correct totals and difference, and shares its Z-report',
   const shop = await createTestShop();
   for (const amountMinor of [500, 750, 1200]) await shop.sellByCard(amountMinor);
   await shop.sellByCash(900);
-  shop.services.cart.startNextSale();
   await renderSignedIn(shop, 'tom');
 
+  await pressButton('New sale');
   await pressButton('Menu');
   await pressButton('Close shift');
   fireEvent.changeText(await screen.findByLabelText('Counted cash'), '10850');

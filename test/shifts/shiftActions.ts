@@ -2,7 +2,7 @@ import type { Sale } from '../../src/domain/sale';
 import { getClosingFigures } from '../../src/domain/shiftReport';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
-export function getShiftId(shop: TestShop) {
+function getShiftId(shop: TestShop) {
   return shop.state.session!.shiftId!;
 }
 

@@ -14,9 +14,9 @@ import { HeaderAction } from '../../components/HeaderAction';
 import { ListRow } from '../../components/ListRow';
 import { MenuTile } from '../../components/MenuTile';
 import { Screen } from '../../components/Screen';
-import { isSaleOpen } from '../../domain/sale';
 import { formatCount } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
+import { listOpenSales } from '../../services/sales/openSales';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
@@ -30,10 +30,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
   const business = useBusiness();
   const backButton = useBackButton();
   const productCount = useShop(({ products }) => products.length);
-  const openSaleCount = useShop(
-    ({ activeSales, cart }) =>
-      activeSales.filter((sale) => isSaleOpen(sale) && sale.id !== cart?.id).length,
-  );
+  const openSaleCount = useShop((state) => listOpenSales(state).length);
   const restriction = useIsManager()
     ? {}
     : ({ subtitle: 'Managers only', tone: 'neutral' } as const);

@@ -76,7 +76,7 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
         onChange={setFloatMinor}
       >
         <AppText variant="meta" tone="secondary" align="center">
-          The cash in the drawer now. Leave it at zero if there is none.
+          The cash in the drawer now, if any.
         </AppText>
       </AmountEntry>
     </Screen>

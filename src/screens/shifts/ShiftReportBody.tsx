@@ -59,7 +59,7 @@ function SummaryCard({ report }: { report: ShiftReport }): ReactElement {
         <>
           <Divider />
           <SummaryRow
-            label="Cash count"
+            label="Cash difference"
             emphasis="strong"
             value={formatMoney(closing.differenceMinor, currency)}
             badge={getCashDifferenceBadge(closing.differenceMinor)}

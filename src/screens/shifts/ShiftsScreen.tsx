@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
       <EmptyState
         icon={Clock}
         title="No closed shifts yet"
-        text="When you close a shift, its Z-report is kept here."
+        text="Each shift’s Z-report is kept here."
       />
     );
   }

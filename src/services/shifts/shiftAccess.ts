@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/AppError';
-import { hasUnresolvedPayment } from '../../domain/outstandingItems';
 import { isShiftMember, type Shift } from '../../domain/shift';
 import type { Staff } from '../../domain/staff';
+import { listBlockingPayments } from '../../domain/unresolvedWork';
 import type { ShopState } from '../../storage/ShopState';
 import { findSignedInStaff, isManagerSignedIn, requireStaff } from '../access';
 
@@ -33,7 +33,10 @@ export function requireAccessibleOpenShift(state: ShopState, shiftId: string): S
 
 /** Why the signed-in user cannot close the shift now, or null if they can. */
 export function getClosingRefusal(state: ShopState, shiftId: string): string | null {
-  return hasUnresolvedPayment(state.activeSales, shiftId) && !isManagerSignedIn(state)
+  const hasUnresolvedPayment = listBlockingPayments(state.activeSales).some(
+    (payment) => payment.shiftId === shiftId,
+  );
+  return hasUnresolvedPayment && !isManagerSignedIn(state)
     ? 'A card payment is still being checked, so only a manager can close this shift.'
     : null;
 }
