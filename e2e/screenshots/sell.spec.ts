@@ -150,6 +150,24 @@ test('open sales', async ({ page, openApp, captureScreen, captureScreenVariants 
   await captureScreenVariants('sell-open-sales');
 });
 
+test('no open sales', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await page.evaluate(() => tillwayDev.terminal.setNextOutcome({ kind: 'drop_network' }));
+  await addProducts(page, 'Flat white');
+  await pressButton(page, 'Charge €3.40');
+  await pressButton(page, 'Serve next customer');
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await pressButton(page, /^1 open sale/);
+
+  await page.evaluate(() => {
+    tillwayDev.terminal.completeCheckout();
+    tillwayDev.setOnline(true);
+  });
+  await expect(page.getByText('No open sales')).toBeVisible();
+  await captureScreen('sell-open-sales-empty');
+});
+
 test('cash-only sale and unlinked account', async ({ page, openApp, captureScreen }) => {
   await openApp({ saleCount: 0, productCount: 10_000 });
   await signIn(page);
@@ -170,7 +188,7 @@ test('cash-only sale and unlinked account', async ({ page, openApp, captureScree
 
   await pressButton(page, 'Save for later');
   await page.evaluate(() => tillwayDev.terminal.revokeAccount());
-  await addProducts(page, 'Crème brûlée tart no. 490');
+  await addProducts(page, 'Espresso');
   await pressButton(page, /^Charge/);
   await pressButton(page, 'Back to sale');
   await captureScreen('sell-unlinked');

@@ -67,7 +67,8 @@ function CataloguePrompt(): ReactElement {
   const openCatalogue = (): void =>
     navigation.navigate(hasInactiveProducts ? 'Catalogue' : 'ProductEditor');
 
-  if (!isManager) return <Notice icon={PackagePlus} text="A manager can add products." />;
+  if (!isManager)
+    return <Notice icon={PackagePlus} text="No products yet. A manager can add them." />;
   if (isShortWindow) {
     return (
       <Button

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { sortCategories } from '../../domain/catalogue';
@@ -28,6 +29,8 @@ export function useProductFilter(): ProductFilter {
   const [searchText, setSearchText] = useState('');
   const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
+  // Otherwise the next customer's sale would begin with this one's search results.
+  useFocusEffect(useCallback(() => () => setSearchText(''), []));
 
   const categories = useMemo(() => sortCategories(storedCategories), [storedCategories]);
   const query = searchText === '' ? '' : debouncedText.trim();
