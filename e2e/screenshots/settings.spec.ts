@@ -128,7 +128,7 @@ test('with an unresolved payment', async ({
   await clickButton(page, /^Delete all local data/);
   await captureScreenVariants('settings-delete');
   await expectAccessible(page);
-  await fillField(page, 'Type DELETE', 'DELETE');
+  await fillField(page, 'Type DELETE to confirm', 'DELETE');
   await clickButton(page, 'Delete everything');
   await expect(page.getByRole('button', { name: 'Set up your shop' })).toBeVisible();
 });

@@ -83,7 +83,7 @@ test('deleting all local data returns to Welcome', async () => {
   await renderSignedIn(await createTestShop());
   await openSettings();
   await pressButton(/^Delete all local data/);
-  await fillField('Type DELETE', 'DELETE');
+  await fillField('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
   expect(await screen.findByRole('button', { name: 'Set up your shop' })).toBeOnTheScreen();
 });

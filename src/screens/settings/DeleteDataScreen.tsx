@@ -28,13 +28,18 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
       footer={
         <>
           {deleteAll.errorMessage ? <Notice tone="danger" text={deleteAll.errorMessage} /> : null}
+          <TextField
+            label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
+            value={confirmationText}
+            onChangeText={setConfirmationText}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <Button
             variant="danger"
             label="Delete everything"
             isLoading={deleteAll.isRunning}
-            disabledReason={
-              deleteConfirmationSchema.safeParse(confirmationText).error?.issues[0]?.message
-            }
+            isDisabled={!deleteConfirmationSchema.safeParse(confirmationText).success}
             onPress={() => deleteAll.run()}
           />
         </>
@@ -55,13 +60,6 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
           onPress={() => navigation.navigate('Backup')}
         />
       </Card>
-      <TextField
-        label={`Type ${DELETE_CONFIRMATION_WORD}`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Screen>
   );
 }

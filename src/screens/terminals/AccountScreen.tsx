@@ -101,7 +101,7 @@ function LinkedAccountDetails({
         <ListRow
           icon={RotateCw}
           title="Relink"
-          subtitle="Sign in again if Square refuses payments"
+          subtitle={relink.isRunning ? 'Waiting for Square…' : 'Sign in to Square again'}
           hasChevron
           onPress={() => relink.run()}
         />
