@@ -74,10 +74,9 @@ test('catalogue and product editor', async ({
 });
 
 test('categories', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
-  await openApp({ saleCount: 0, productCount: 0 });
+  await openApp({ saleCount: 0 });
   await signIn(page);
   await openCatalogue(page);
-  await captureScreen('catalogue-empty');
   await pressButton(page, 'Manage');
   await captureScreen('catalogue-manage');
   await pressButton(page, 'Categories');
@@ -137,6 +136,7 @@ test('import of a large file', async ({ page, openApp, captureScreen }) => {
   await openApp({ saleCount: 0, productCount: 0, currency: 'JPY' });
   await signIn(page);
   await openCatalogue(page);
+  await captureScreen('catalogue-empty');
   await openCatalogueTool(page, 'Import CSV');
 
   const rows = createRange(0, 50_001).map((index) => `Item ${index},${100 + index},S${index}`);

@@ -64,7 +64,7 @@ test('a cashier can read the catalogue but has no control that edits it', async 
 });
 
 test('an accessibility action moves a category', async () => {
-  await openCatalogue(await createTestShop({ productCount: 0 }));
+  await openCatalogue(await createTestShop());
   await pressButton('Manage');
   await pressButton(/Categories/);
 

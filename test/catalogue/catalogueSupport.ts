@@ -2,10 +2,8 @@ import { listProductFields } from '../../src/domain/catalogue';
 import type { ProductForm } from '../../src/domain/catalogueForms';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
-export async function createEmptyShop(currency = 'EUR') {
-  const shop = await createTestShop({ productCount: 0, currency });
-  await shop.database.transact((transaction) => transaction.saveRecords({ categories: [] }));
-  return shop;
+export function createEmptyShop(currency = 'EUR') {
+  return createTestShop({ productCount: 0, currency });
 }
 
 export function createProductForm(fields: Partial<ProductForm> = {}): ProductForm {

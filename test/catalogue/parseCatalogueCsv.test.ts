@@ -80,6 +80,15 @@ describe('exports from other tills', () => {
     ]);
   });
 
+  test.each(['Tax VAT (5%)', 'Impuesto - IVA (5 %)', 'Tax - VAT （5%）'])(
+    '%s is a tax column',
+    (heading) => {
+      expect(parseText(`Name,Price,${heading}\nBun,1,Y`).products).toMatchObject([
+        { taxRatePct: 5 },
+      ]);
+    },
+  );
+
   test('Square items sold by measure are skipped', () => {
     expect(parseText(readFixture('square')).rowErrors).toEqual([createRowError(6, /by weight/)]);
   });
@@ -129,6 +138,7 @@ describe('prices', () => {
     ['₹1,24,900.00', 'INR', 12490000],
     ['12,50 zł', 'PLN', 1250],
     ['¥1,200', 'JPY', 1200],
+    ['￥４８０', 'JPY', 480],
     ['480.00', 'JPY', 480],
     ['1.255', 'BHD', 1255],
   ])('%s in %s is %i minor units', (text, currency, priceMinor) => {
@@ -147,10 +157,10 @@ describe('prices', () => {
     ['', 'EUR', /No price/],
     ['$2.50', 'EUR', /currency/],
     ['2.50 GBP', 'EUR', /currency/],
-    ['1.2.3', 'EUR', /isn’t a number/],
-    ['2 50', 'EUR', /isn’t a number/],
-    ['1E+3', 'EUR', /isn’t a number/],
-    ['ask', 'EUR', /isn’t a number/],
+    ['1.2.3', 'EUR', /isn’t a plain number/],
+    ['2 50', 'EUR', /isn’t a plain number/],
+    ['1E+3', 'EUR', /isn’t a plain number/],
+    ['ask', 'EUR', /isn’t a plain number/],
     ['1000000.00', 'EUR', /is over/],
   ])('"%s" in %s is skipped with its cause', (text, currency, reasonPattern) => {
     expect(parsePrice(text, currency)).toMatchObject({

@@ -1,6 +1,7 @@
 import type { ImportedFields } from '../../domain/catalogueImport';
 import { skuSchema } from '../../domain/catalogueForms';
 import { nameSchema } from '../../domain/fields';
+import { normaliseSearchText } from '../../domain/text';
 import { cleanCell, parseCell, parseFlag, parseTaxRate, quoteCell, RowRejection } from './cells';
 import {
   findHeadingCurrency,
@@ -44,8 +45,7 @@ export class RowReader {
 
   readName(cells: string[]): string {
     const [name = ''] = this.listTexts(cells, 'name');
-    const variations = this.listTexts(cells, 'variation');
-    const variation = variations.join(' / ');
+    const variation = this.listTexts(cells, 'variation').join(' / ');
     const hasVariation = variation !== '' && !DEFAULT_VARIATION_PATTERN.test(variation);
     return name !== '' && hasVariation ? `${name} (${variation})` : name;
   }
@@ -70,8 +70,8 @@ export class RowReader {
   }
 
   private inheritCells(cells: string[]): string[] {
-    const [handle] = this.listTexts(cells, 'handle');
-    if (handle === undefined) return cells;
+    const handle = normaliseSearchText(this.listTexts(cells, 'handle').join());
+    if (handle === '') return cells;
     const firstCells = this.firstCellsByHandle.get(handle);
     if (!firstCells) {
       this.firstCellsByHandle.set(handle, cells);
@@ -110,12 +110,12 @@ export class RowReader {
     requireShopCurrency(rowCurrency, currency, `Currency ${quoteCell(rowCurrency)}`);
     const heading = this.getHeading('price');
     requireShopCurrency(findHeadingCurrency(heading), currency, `Column ${quoteCell(heading)}`);
-    return { priceMinor: parsePrice(text, this.priceFormat), isOpenPrice: false };
+    return { priceMinor: parsePrice(text.normalize('NFKC'), this.priceFormat), isOpenPrice: false };
   }
 
   private readTaxRate(cells: string[]): number | undefined {
     const rateText = this.readText(cells, 'taxRate');
-    if (rateText !== '') return parseTaxRate(rateText);
+    if (rateText !== '') return parseTaxRate(rateText.normalize('NFKC'));
     if (this.readFlag(cells, 'taxable') === false) return 0;
     if (this.taxColumns.every(({ index }) => !cells[index])) return undefined;
 

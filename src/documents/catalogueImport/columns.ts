@@ -1,3 +1,4 @@
+import { findShopCurrency } from '../../domain/shopCurrencies';
 import { normaliseSearchText } from '../../domain/text';
 
 /**
@@ -10,7 +11,10 @@ const HEADING_GROUPS = {
     [/^(item |product )?(name|title)$/],
     [/^(product|item|article|nom|nombre|nome|naam|produit|producto|artikel)$/],
   ],
-  variation: [[/^(variation|variant)( name)?$/], [/^option ?\d value$/]],
+  variation: [
+    [/^(variation|variant)( name)?$/],
+    [/^option ?1 value$/, /^option ?2 value$/, /^option ?3 value$/],
+  ],
   price: [
     [/^(variant )?price$/],
     [/^(unit|selling|retail) price$/, /^(prix|precio|preis|prezzo|preco|prijs)$/],
@@ -46,9 +50,10 @@ export interface TaxColumn {
 }
 
 const COLUMN_FIELDS = Object.keys(HEADING_GROUPS) as ColumnField[];
-const TAX_HEADING_PATTERN = /[-–] .*\((\d[\d.,]*\s*%)\)$/;
-/** A currency after the heading, as in "Price (EUR)" and "Price €". */
-const CURRENCY_SUFFIX_PATTERN = /(?:[\s_]+\(?|\()([a-z]{3}(?=\))|[a-z]{0,2}\p{Sc})\)?$/iu;
+/** "Tax - VAT (20%)", in any language. The rate is the last group in parentheses. */
+const TAX_HEADING_PATTERN = /(?:^tax|[-–] ).*\((\d[\d.,]*\s*%)\)$/i;
+/** What may be a currency after the heading, as in "Price (EUR)" and "Price €". */
+const CURRENCY_SUFFIX_PATTERN = /[\s_(]+([a-z]{3}|[a-z]{0,2}\p{Sc})\)?$/iu;
 const STORE_SUFFIX_PATTERN = /\s*\[.*\]$/;
 const TAX_INCLUDED_SUFFIX_PATTERN = / (inc|incl|including) (vat|tax|gst)$/;
 
@@ -72,18 +77,20 @@ export function countRecognisedFields(cells: string[]): number {
 
 export function findTaxColumns(headings: string[]): TaxColumn[] {
   return headings.flatMap((heading, index) => {
-    const rateText = TAX_HEADING_PATTERN.exec(heading)?.[1];
+    const rateText = TAX_HEADING_PATTERN.exec(heading.normalize('NFKC'))?.[1];
     return rateText === undefined ? [] : [{ index, rateText }];
   });
 }
 
 export function findHeadingCurrency(heading: string): string | undefined {
-  return CURRENCY_SUFFIX_PATTERN.exec(heading)?.[1];
+  const symbol = CURRENCY_SUFFIX_PATTERN.exec(heading)?.[1];
+  if (symbol === undefined) return undefined;
+  return /\p{Sc}/u.test(symbol) || findShopCurrency(symbol.toUpperCase()) ? symbol : undefined;
 }
 
 function normaliseHeading(heading: string): string {
-  const text = heading.trim().replace(STORE_SUFFIX_PATTERN, '');
-  return normaliseSearchText(text.replace(CURRENCY_SUFFIX_PATTERN, ''))
+  const text = normaliseSearchText(heading).replace(STORE_SUFFIX_PATTERN, '');
+  return (findHeadingCurrency(text) ? text.replace(CURRENCY_SUFFIX_PATTERN, '') : text)
     .replace(/[\s_\-.:*%()]+/g, ' ')
     .trim()
     .replace(TAX_INCLUDED_SUFFIX_PATTERN, '');

@@ -21,7 +21,7 @@ const LOCAL_SYMBOLS: Record<string, string[]> = {
   HKD: ['$', 'hk$'],
   HUF: ['ft'],
   INR: ['rs'],
-  JPY: ['円', '￥'],
+  JPY: ['円'],
   NOK: ['kr'],
   NZD: ['nz$'],
   PLN: ['zł'],
@@ -53,7 +53,9 @@ export function parsePrice(text: string, format: PriceFormat): number {
   const [, prefix, numberText = '', suffix] = PRICE_PATTERN.exec(text) ?? [];
   const digits = splitNumber(numberText, format);
   if (!digits)
-    throw new RowRejection(`${label} isn’t a number. Write it as ${formatExample(format)}.`);
+    throw new RowRejection(
+      `${label} isn’t a plain number. Write it like ${formatExample(format)}.`,
+    );
   for (const symbol of [prefix, suffix]) requireShopCurrency(symbol, format.currency, label);
 
   const decimalCount = getDecimalCount(format.currency);
@@ -99,7 +101,7 @@ function isDecimalMark(mark: string, text: string, format: PriceFormat): boolean
   if (decimalCount === 3 && (mark === '.' || format.isSemicolonDelimited)) return true;
   if (decimalCount === 0 && (mark === ',' || format.isSemicolonDelimited)) return false;
   throw new RowRejection(
-    `Price ${quoteCell(text)} is ambiguous: the mark could be for thousands or decimals. Write it as ${formatExample(format)}.`,
+    `Price ${quoteCell(text)} is ambiguous: the mark could be for thousands or decimals. Write it like ${formatExample(format)}.`,
   );
 }
 

@@ -7,17 +7,17 @@ import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
+import type { Product } from '../../domain/product';
 import { searchProducts } from '../../domain/productSearch';
-import { useShop } from '../../state/useShop';
+import { useValueWhileFocused } from '../shared/useValueWhileFocused';
 import { CatalogueList } from './CatalogueList';
 import { createListItems } from './catalogueListItems';
 import { useSortedCategories } from './useSortedCategories';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
-export function CatalogueBrowser(): ReactElement {
-  const products = useShop((state) => state.products);
-  const categories = useSortedCategories();
+export function CatalogueBrowser({ products }: { products: Product[] }): ReactElement {
+  const categories = useValueWhileFocused(useSortedCategories());
   const [searchText, setSearchText] = useState('');
   const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const [selectedId, setSelectedId] = useState<string | null>(null);

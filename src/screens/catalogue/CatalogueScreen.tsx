@@ -10,12 +10,14 @@ import { MAX_PRODUCT_COUNT, PRODUCT_LIMIT_MESSAGE } from '../../domain/catalogue
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsManager, useShop } from '../../state/useShop';
 import { useBackButton } from '../shared/useBackButton';
+import { useValueWhileFocused } from '../shared/useValueWhileFocused';
 import { CatalogueBrowser } from './CatalogueBrowser';
 import { CatalogueMenu } from './CatalogueMenu';
 
 export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): ReactElement {
   const isManager = useIsManager();
-  const productCount = useShop((state) => state.products.length);
+  const products = useValueWhileFocused(useShop((state) => state.products));
+  const productCount = products.length;
   const importAction = {
     label: 'Import CSV',
     icon: FileUp,
@@ -42,7 +44,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): React
       }
     >
       {productCount > 0 ? (
-        <CatalogueBrowser />
+        <CatalogueBrowser products={products} />
       ) : (
         <EmptyState
           icon={Package}

@@ -29,7 +29,7 @@ export function ImportResultStep({ result, onDone }: ImportResultStepProps): Rea
         </AppText>
       </View>
       <Card>
-        <SummaryRow label="Added" value={formatInteger(result.added.length)} />
+        <SummaryRow label="New" value={formatInteger(result.added.length)} />
         <SummaryRow label="Updated" value={formatInteger(result.updated.length)} />
         <SummaryRow label="Unchanged" value={formatInteger(result.unchanged.length)} />
         <SummaryRow label="Skipped" value={formatInteger(result.skipped.length)} />

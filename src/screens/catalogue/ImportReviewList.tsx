@@ -36,7 +36,7 @@ export function ImportReviewList({ review, onEditColumns }: ImportReviewListProp
         <ListRow
           icon={Columns}
           title="Columns"
-          subtitle={`Check how ${review.file.name} is read`}
+          subtitle={`From ${review.file.name}`}
           hasChevron
           onPress={onEditColumns}
         />

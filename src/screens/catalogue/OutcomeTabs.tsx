@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AmountText } from '../../components/AmountText';
 import { AppText, type TextTone } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { ImportPlan } from '../../domain/catalogueImport';
@@ -40,9 +39,14 @@ export function OutcomeTabs({ plan, selectedOutcome, onSelect }: OutcomeTabsProp
             onPress={() => onSelect(outcome)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <AmountText variant="figure" align="center" tone={rowCount > 0 ? tone : 'secondary'}>
+            <AppText
+              isTabular
+              variant="figure"
+              align="center"
+              tone={rowCount > 0 ? tone : 'secondary'}
+            >
               {formatInteger(rowCount)}
-            </AmountText>
+            </AppText>
             <AppText variant="caption" align="center" tone={isSelected ? 'primary' : 'secondary'}>
               {label}
             </AppText>

@@ -56,7 +56,7 @@ export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): Re
       }
       footer={
         <>
-          {Object.keys(form.errors).length > 0 && <ErrorText>Check the fields in red.</ErrorText>}
+          {Object.keys(form.errors).length > 0 && <ErrorText>Correct the marked fields.</ErrorText>}
           {save.errorMessage && <Notice tone="danger" text={save.errorMessage} />}
           <Button label="Save product" isLoading={save.isRunning} onPress={save.run} />
         </>

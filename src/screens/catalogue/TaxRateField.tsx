@@ -34,7 +34,8 @@ export function TaxRateField({ text, error, onChangeText }: TaxRateFieldProps): 
         label="Tax rate"
         value={text}
         error={error}
-        suffix="% included in the price"
+        suffix="%"
+        hint="Included in the price"
         inputMode="decimal"
         selectTextOnFocus
         onChangeText={onChangeText}
