@@ -2,8 +2,11 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { DevRoot } from './DevRoot';
+import { preserveCoveredLayout } from './platform/preserveCoveredLayout';
 import { consumeLaunchOptions } from './simulator/launchOptions';
 import { startSimulator } from './simulator/Simulator';
+
+preserveCoveredLayout();
 
 const launchOptions = consumeLaunchOptions();
 const pendingSimulator = startSimulator(launchOptions);
