@@ -25,7 +25,7 @@ export const EMPTY_HISTORY_FILTER: HistoryFilter = {
   searchText: '',
 };
 
-export function getHistoryStatus(status: SaleStatus): HistoryStatus {
+function getHistoryStatus(status: SaleStatus): HistoryStatus {
   return status === 'draft' || status === 'pending' ? 'open' : status;
 }
 

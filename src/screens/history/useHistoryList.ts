@@ -9,7 +9,7 @@ import { HISTORY_QUERY_PREFIX, useServices } from '../../state/ServicesProvider'
 import { useShop } from '../../state/useShop';
 import { listDayItems, listOpenSaleItems, type HistoryListItem } from './historyListItems';
 
-export interface HistoryList {
+interface HistoryList {
   items: HistoryListItem[];
   isLoading: boolean;
   error: Error | null;

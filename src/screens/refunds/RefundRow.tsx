@@ -1,6 +1,7 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { formatRelativeDateTime } from '../../domain/dateLabels';
@@ -9,6 +10,7 @@ import type { Sale } from '../../domain/sale';
 import { getStaffName } from '../../domain/staff';
 import { getFirstName } from '../../domain/text';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
+import { createStyles } from '../../theme/createStyles';
 import { formatDestination } from './refundLabels';
 
 interface RefundRowProps {
@@ -18,22 +20,25 @@ interface RefundRowProps {
 }
 
 export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactElement {
+  const styles = useStyles();
   const formatMoney = useFormatMoney();
   const time = formatRelativeDateTime(refund.createdAt, useToday());
   const staffName = useShop(({ staff }) => getFirstName(getStaffName(staff, refund.staffId)));
-  const badge = getBadge(refund);
   return (
-    <ListRow
-      icon={Undo2}
-      iconTone={badge.tone}
-      title={formatDestination(sale.payments.find(({ id }) => id === refund.paymentId))}
-      subtitle={`${refund.reason}\n${time} · ${staffName}`}
-      value={formatMoney(-refund.amountMinor)}
-      valueTone={refund.status === 'failed' ? 'secondary' : 'primary'}
-      badge={badge}
-      hasChevron={onPress !== undefined}
-      onPress={onPress}
-    />
+    <View>
+      <ListRow
+        title={formatDestination(sale.payments.find(({ id }) => id === refund.paymentId))}
+        subtitle={`${time} · ${staffName}`}
+        value={formatMoney(-refund.amountMinor)}
+        valueTone={refund.status === 'failed' ? 'secondary' : 'primary'}
+        badge={getBadge(refund)}
+        hasChevron={onPress !== undefined}
+        onPress={onPress}
+      />
+      <AppText variant="meta" tone="secondary" style={styles.reason}>
+        Reason: {refund.reason}
+      </AppText>
+    </View>
   );
 }
 
@@ -44,3 +49,7 @@ function getBadge({ status, abandonment }: Refund): BadgeProps {
     ? { label: 'Abandoned', tone: 'neutral' }
     : { label: 'Pending', tone: 'warning' };
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  reason: { marginTop: -spacing.sm, paddingBottom: spacing.gap },
+}));

@@ -15,7 +15,7 @@ import type { Sale } from '../../domain/sale';
 import type { RefundQuote, SaleRefundRequest } from '../../services/refunds/RefundService';
 import { useCurrency, useShop } from '../../state/useShop';
 
-export interface RefundFormValues {
+interface RefundFormValues {
   mode: RefundSelection['mode'];
   amountMinor: number | null;
   quantities: ReturnedQuantities;

@@ -39,7 +39,7 @@ export interface SaleRefundRequest {
 }
 
 /** The stored refunds of one decision. Its card refunds are still pending. */
-export interface RefundGroup {
+interface RefundGroup {
   groupId: string;
   refunds: Refund[];
 }
