@@ -35,6 +35,8 @@ export const businessSchema = z.object({
   defaultTerminalId: z.string().nullable(),
   createdAt: timestampSchema,
   lastBackupAt: timestampSchema.nullable(),
+  /** When this device's shop was restored from a backup, if it was. */
+  restoredAt: timestampSchema.optional(),
 });
 export type Business = z.infer<typeof businessSchema>;
 

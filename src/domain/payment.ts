@@ -63,6 +63,8 @@ export const paymentSchema = cardDetailsSchema.extend({
   abandonment: staffNoteSchema.nullable(),
   /** Set when a manager settles the money owed to the customer outside the app. */
   externalSettlement: staffNoteSchema.nullable(),
+  /** Set if its sale was active in a restored backup. The old device may have settled it since. */
+  isRestored: z.literal(true).optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -48,7 +48,11 @@ export function recordApproval(
   return isApplicable ? completeIfSettled(updatedSale, posting, numbering) : updatedSale;
 }
 
-export function voidSale(sale: Sale, posting: Posting, numbering: SaleNumbering): Sale {
+export function voidSale(
+  sale: Sale,
+  posting: Posting,
+  numbering: Pick<SaleNumbering, 'takeSequenceNo'>,
+): Sale {
   return {
     ...sale,
     status: 'voided',

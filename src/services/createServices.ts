@@ -8,6 +8,8 @@ import { PairingService } from './account/PairingService';
 import type { AppDependencies } from './AppDependencies';
 import { IdleLock } from './auth/IdleLock';
 import { SessionService } from './auth/SessionService';
+import { BackupService } from './backup/BackupService';
+import { RestoreService } from './backup/RestoreService';
 import { CatalogueFileService } from './catalogue/CatalogueFileService';
 import { CatalogueService } from './catalogue/CatalogueService';
 import { DocumentService } from './DocumentService';
@@ -46,6 +48,8 @@ export interface Services {
   account: AccountService;
   pairing: PairingService;
   terminals: PairedTerminalService;
+  backup: BackupService;
+  restore: RestoreService;
 }
 
 export function createServices(dependencies: AppDependencies): Services {
@@ -76,6 +80,8 @@ export function createServices(dependencies: AppDependencies): Services {
     account: new AccountService(context),
     pairing: new PairingService(context),
     terminals: new PairedTerminalService(context),
+    backup: new BackupService(context, documents),
+    restore: new RestoreService(context),
   };
 }
 

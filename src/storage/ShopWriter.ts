@@ -5,7 +5,7 @@ import type { Shift } from '../domain/shift';
 import { DerivedDataBuilder } from './DerivedDataBuilder';
 import type { JsonStore, RecordEntries } from './JsonStore';
 import { getProductChunkKey, getSaleKey, getShiftKey, MANIFEST_KEY } from './keys';
-import { createEmptyManifest } from './manifest';
+import { createEmptyManifest, type Manifest } from './manifest';
 import { upsertProducts } from './productChunks';
 import type { ShopRecords } from './ShopState';
 
@@ -18,6 +18,12 @@ export class ShopWriter {
 
   constructor(private readonly jsonStore: JsonStore) {
     this.derivedDataBuilder = new DerivedDataBuilder(jsonStore);
+  }
+
+  /** Keeps the ids below these from being issued again, even if their records are never added. */
+  reserveIds({ nextSaleId, nextShiftId }: Pick<Manifest, 'nextSaleId' | 'nextShiftId'>): void {
+    this.manifest.nextSaleId = Math.max(this.manifest.nextSaleId, nextSaleId);
+    this.manifest.nextShiftId = Math.max(this.manifest.nextShiftId, nextShiftId);
   }
 
   async addProducts(products: readonly Product[]): Promise<void> {

@@ -20,12 +20,15 @@ import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
 
-/** The routes above Welcome for each step, so that Back works after a restart too. */
+/** A restored shop already has what these ask for. */
+const NEW_SHOP_ROUTES: RouteName[] = ['SetupShop', 'SetupManager'];
+
+/** The further routes for each step, so that Back works after a restart too. */
 const RESUMED_ROUTES: Record<Business['setupStep'], RouteName[]> = {
-  manager: ['SetupShop', 'SetupManager'],
-  recovery_code: ['SetupShop', 'SetupManager', 'SetupRecoveryCode'],
-  account: ['SetupShop', 'SetupManager', 'LinkAccount'],
-  terminal: ['SetupShop', 'SetupManager', 'LinkAccount', 'PairTerminal'],
+  manager: [],
+  recovery_code: ['SetupRecoveryCode'],
+  account: ['LinkAccount'],
+  terminal: ['LinkAccount', 'PairTerminal'],
   done: [],
 };
 
@@ -39,7 +42,10 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
   const resumeSetup = useCallback(() => {
     const { business } = context.store.getState();
     if (!business) return;
-    const resumedRoutes = RESUMED_ROUTES[business.setupStep].map((name) => ({ name }));
+    const resumedRoutes = [
+      ...(business.restoredAt ? [] : NEW_SHOP_ROUTES),
+      ...RESUMED_ROUTES[business.setupStep],
+    ].map((name) => ({ name }));
     const routes = [{ name: route.name, key: route.key }, ...resumedRoutes];
     navigation.dispatch(CommonActions.reset({ index: resumedRoutes.length, routes }));
   }, [context, navigation, route.key, route.name]);

@@ -18,14 +18,17 @@ import { useLeaveOptionalStep } from './useLeaveOptionalStep';
 
 export function LinkAccountScreen({ navigation }: ScreenProps<'LinkAccount'>): ReactElement {
   const { setup, context } = useServices();
-  const { linkedAt } = useBusiness();
+  const { linkedAt, restoredAt } = useBusiness();
   const isInSetup = useIsInSetup();
 
   async function continueAfterLink(): Promise<void> {
-    if (isInSetup) {
+    const hasTerminal = listPairedTerminals(context.store.getState().terminals).length > 0;
+    if (isInSetup && restoredAt && hasTerminal) {
+      await setup.finishSetup();
+    } else if (isInSetup) {
       await setup.completeAccountStep();
       navigation.navigate('PairTerminal');
-    } else if (listPairedTerminals(context.store.getState().terminals).length === 0) {
+    } else if (!hasTerminal) {
       navigation.replace('PairTerminal');
     } else {
       navigation.goBack();

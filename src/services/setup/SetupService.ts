@@ -34,6 +34,7 @@ export class SetupService {
       }));
     }
     return this.transactInSetup((transaction) => {
+      requireNewShop(transaction);
       const { name, currency, defaultTaxRatePct, taxRatesPct } = business;
       stageCurrency(transaction, currency);
       transaction.updateBusiness({ name, defaultTaxRatePct, taxRatesPct });
@@ -46,6 +47,7 @@ export class SetupService {
     const credential = await createCredential(crypto, parseInput(pinSchema, input.pin));
     const id = crypto.createUuid();
     await this.transactInSetup((transaction) => {
+      requireNewShop(transaction);
       transaction.saveRecords({
         staff: [{ ...credential, id, name, role: 'manager', active: true }],
       });
@@ -56,6 +58,7 @@ export class SetupService {
   async renameManager(nameText: string): Promise<void> {
     const name = parseInput(nameSchema, nameText);
     await this.transactInSetup((transaction) => {
+      requireNewShop(transaction);
       const staff = transaction.state.staff.map((manager) => ({ ...manager, name }));
       transaction.saveRecords({ staff });
     });
@@ -113,6 +116,11 @@ function advanceStep(
 ): void {
   if (transaction.business.setupStep === completedStep)
     transaction.updateBusiness({ setupStep: nextStep });
+}
+
+/** The first two steps would replace the tax rates and the staff of a restored shop. */
+function requireNewShop(transaction: Transaction): void {
+  if (transaction.business.restoredAt) throw createStepOrderError();
 }
 
 function requireStep(transaction: Transaction, allowedSteps: SetupStep[]): void {
