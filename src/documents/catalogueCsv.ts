@@ -131,7 +131,7 @@ function* readRows(
       rows.push(row);
     } catch (thrown) {
       if (!(thrown instanceof RowRejection)) throw thrown;
-      rowErrors.push({ rowNo, name: reader.readName(cells), reason: thrown.reason });
+      rowErrors.push({ rowNo, name: reader.readName(cells), reason: thrown.message });
     }
   }
   return { rows, rowErrors };

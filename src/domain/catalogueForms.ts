@@ -8,10 +8,10 @@ export const MAX_PRODUCT_COUNT = 50_000;
 /** With the name limit, keeps the categories' one record under the size limit of a stored value. */
 export const MAX_CATEGORY_COUNT = 500;
 /** With the name limit, keeps a chunk of products under the size limit of a stored value. */
-export const MAX_SKU_LENGTH = 64;
+const MAX_SKU_LENGTH = 64;
 export const MAX_PRICE_MINOR = 99_999_999;
 
-export const PRODUCT_LIMIT_MESSAGE = `The catalogue is full at ${formatInteger(MAX_PRODUCT_COUNT)} products. Delete some first.`;
+export const PRODUCT_LIMIT_MESSAGE = `You can have ${formatInteger(MAX_PRODUCT_COUNT)} products. Delete some first.`;
 export const CATEGORY_LIMIT_MESSAGE = `You can have ${MAX_CATEGORY_COUNT} categories. Delete some first.`;
 
 /** What a spreadsheet makes of a long barcode, such as 5.01E+12. The other digits are lost. */
@@ -48,7 +48,7 @@ export function normaliseName(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
 
-export function indexProductsBySku(products: readonly Product[]): Map<string, Product> {
+function indexProductsBySku(products: readonly Product[]): Map<string, Product> {
   const productsBySku = new Map<string, Product>();
   for (const product of products) {
     if (product.sku !== null) productsBySku.set(normaliseSku(product.sku), product);

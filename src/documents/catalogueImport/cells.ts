@@ -15,10 +15,8 @@ const NO_WORDS = new Set([
   ...['non', 'nein', 'nee', 'nao', 'falso', 'faux', 'falsch'],
 ]);
 
-/** Why a row is skipped, in words for the user. Not an `Error`: 50,000 stack traces are slow. */
-export class RowRejection {
-  constructor(readonly reason: string) {}
-}
+/** Its `message` tells the user why a row is skipped. */
+export class RowRejection extends Error {}
 
 export function quoteCell(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
