@@ -1,8 +1,10 @@
 import type { Checkout, CheckoutSummary } from '../../src/domain/checkout';
+import { DAY_MS } from '../../src/domain/timestamp';
 import type {
   AccountLink,
   AccountLocation,
   CheckoutRequest,
+  ListedRefund,
   PairingCode,
   PairingStatus,
   ProviderRefund,
@@ -24,6 +26,7 @@ import { getSampleCard } from './sampleCards';
 
 type Result<Value> = Promise<TerminalResult<Value>>;
 
+const RETENTION_MS = 30 * DAY_MS;
 const PAIRING_CODES = ['KPWRTM', 'HDNVXA', 'RBQLEZ', 'TGMCYF'];
 const EVENTUAL_REFUND_STATUSES = {
   complete: 'completed',
@@ -175,6 +178,14 @@ export class FakeTerminalService extends FakeTerminalControls implements Termina
     });
   }
 
+  listPaymentRefunds(providerPaymentRef: string): Result<ListedRefund[]> {
+    return this.handleRequest(() =>
+      createSuccess(
+        this.listRefunds().filter((item) => item.providerPaymentRef === providerPaymentRef),
+      ),
+    );
+  }
+
   getRefundedAmount(providerPaymentRef: string): Result<number> {
     return this.handleRequest(() => createSuccess(this.sumRefunds(providerPaymentRef)));
   }
@@ -192,7 +203,8 @@ export class FakeTerminalService extends FakeTerminalControls implements Termina
   ): Result<Checkout> {
     return this.handleRequest(() => {
       const checkout = this.listAccountCheckouts().find((candidate) => candidate.ref === ref);
-      return checkout ? createSuccess(respond(checkout)) : createRejection('not_found');
+      const isRetained = checkout && this.getNowMs() - checkout.createdAtMs <= RETENTION_MS;
+      return isRetained ? createSuccess(respond(checkout)) : createRejection('not_found');
     });
   }
 

@@ -64,6 +64,7 @@ function getUnresolvedChanges(payment: Payment, event: PaymentEvent): Changes {
       return { checkoutRef: event.checkout.ref, ...getCheckoutChanges(payment, event.checkout) };
     case 'first_request_rejected':
       if (hasCheckout) return {};
+      if (payment.isCancelRequested) return getClosureChanges(payment, 'seller', 'final');
       return {
         ...getClosureChanges(payment, 'rejected', 'final'),
         rejectionMessage: event.message,

@@ -58,6 +58,16 @@ export interface CheckoutRequest {
   terminalId: string;
   idempotencyKey: string;
   paymentId: string;
+  /** Checked after any token refresh, which can take seconds. False rejects the call unsent. */
+  canSend?: () => boolean;
+}
+
+export interface CheckoutQuery {
+  terminalId: string;
+  /** In epoch milliseconds. */
+  createdAfter: number;
+  /** Adds older checkouts until the result has this many, in case the device's clock was wrong. */
+  minimumCount?: number;
 }
 
 export interface RefundRequest {
@@ -71,6 +81,10 @@ export interface RefundRequest {
 export interface ProviderRefund {
   providerRefundRef: string;
   status: 'pending' | 'completed' | 'failed';
+}
+
+export interface ListedRefund extends ProviderRefund {
+  amountMinor: number;
 }
 
 /**
@@ -100,14 +114,13 @@ export interface TerminalService {
   getCheckout(ref: string): Promise<TerminalResult<Checkout>>;
   /** Returns the checkout after the request, which is `approved` if the card was charged first. */
   cancelCheckout(ref: string): Promise<TerminalResult<Checkout>>;
-  /** Reads every page. `createdAfter` is in epoch milliseconds. A new checkout can be missing. */
-  listCheckouts(query: {
-    terminalId: string;
-    createdAfter: number;
-  }): Promise<TerminalResult<CheckoutSummary[]>>;
+  /** Reads every page. A new checkout can be missing. */
+  listCheckouts(query: CheckoutQuery): Promise<TerminalResult<CheckoutSummary[]>>;
   /** A repeated `idempotencyKey` returns the same refund. */
   refundPayment(request: RefundRequest): Promise<TerminalResult<ProviderRefund>>;
   getRefund(providerRefundRef: string): Promise<TerminalResult<ProviderRefund>>;
+  /** Every refund of a payment, including failed ones and those made outside this app. */
+  listPaymentRefunds(providerPaymentRef: string): Promise<TerminalResult<ListedRefund[]>>;
   /** The sum of a payment's pending and completed refunds, including those made outside this app. */
   getRefundedAmount(providerPaymentRef: string): Promise<TerminalResult<number>>;
 }

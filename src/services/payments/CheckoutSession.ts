@@ -9,6 +9,8 @@ import { commitPaymentEvent } from './paymentEvents';
 
 /** Allows for a device clock that is ahead of the provider's. */
 const SEARCH_MARGIN_MS = DAY_MS;
+/** The newest checkouts are searched whatever their time, in case the clock was further ahead. */
+const SEARCH_MINIMUM_COUNT = 100;
 /** A new checkout can be missing from search results, so one empty result proves nothing. */
 const REQUIRED_EMPTY_SEARCH_COUNT = 3;
 const REQUIRED_EMPTY_SEARCH_SPAN_MS = 20 * SECOND_MS;
@@ -19,11 +21,13 @@ export type SendMode = 'first' | 'resend' | 'none';
 
 /** The requests that bring one payment up to date with its checkout at the provider. */
 export class CheckoutSession {
+  /** The monotonic time at which each empty search ended. */
   private emptySearchTimesMs: number[] = [];
 
   constructor(
     private readonly context: ServiceContext,
     private readonly paymentKey: Pick<Payment, 'id' | 'saleId'>,
+    private readonly canSend: (sendMode: SendMode) => boolean,
   ) {}
 
   /** Returns the error that stopped the update, or null. */
@@ -42,7 +46,7 @@ export class CheckoutSession {
     sendMode: SendMode,
   ): Promise<TerminalResult<string | null>> {
     if (sendMode !== 'none') {
-      const result = await this.sendCheckout(payment);
+      const result = await this.sendCheckout(payment, sendMode);
       if (result.ok) return { ok: true, value: payment.checkoutRef ?? result.value.ref };
       if (result.error.kind === 'unknown') {
         this.emptySearchTimesMs = [];
@@ -58,7 +62,10 @@ export class CheckoutSession {
       : { ok: true, value: payment.checkoutRef };
   }
 
-  private sendCheckout(payment: Payment): Promise<TerminalResult<{ ref: string }>> {
+  private sendCheckout(
+    payment: Payment,
+    sendMode: SendMode,
+  ): Promise<TerminalResult<{ ref: string }>> {
     return callProvider(this.context, (terminalService) =>
       terminalService.createCheckout({
         amountMinor: payment.requestedMinor,
@@ -66,29 +73,33 @@ export class CheckoutSession {
         terminalId: getDeviceId(payment),
         idempotencyKey: payment.idempotencyKey,
         paymentId: payment.id,
+        canSend: () => this.canSend(sendMode),
       }),
     );
   }
 
   private async searchCheckout(payment: Payment): Promise<TerminalResult<string | null>> {
+    const startedAtMs = this.context.clock.getMonotonicMs();
     const result = await callProvider(this.context, (terminalService) =>
       terminalService.listCheckouts({
         terminalId: getDeviceId(payment),
         createdAfter: Date.parse(payment.createdAt) - SEARCH_MARGIN_MS,
+        minimumCount: SEARCH_MINIMUM_COUNT,
       }),
     );
     if (!result.ok) return result;
     const checkoutRef = result.value.find(({ paymentId }) => paymentId === payment.id)?.ref ?? null;
-    if (checkoutRef === null && payment.resolution === 'unresolved') await this.recordEmptySearch();
+    if (checkoutRef === null && payment.resolution === 'unresolved')
+      await this.recordEmptySearch(startedAtMs);
     return { ok: true, value: checkoutRef };
   }
 
-  private async recordEmptySearch(): Promise<void> {
-    const nowMs = this.context.clock.getMonotonicMs();
-    this.emptySearchTimesMs.push(nowMs);
+  /** A slow response can be stale, so the span ends when the latest search began. */
+  private async recordEmptySearch(startedAtMs: number): Promise<void> {
+    this.emptySearchTimesMs.push(this.context.clock.getMonotonicMs());
     const isConclusive =
       this.emptySearchTimesMs.length >= REQUIRED_EMPTY_SEARCH_COUNT &&
-      nowMs - Math.min(...this.emptySearchTimesMs) >= REQUIRED_EMPTY_SEARCH_SPAN_MS;
+      startedAtMs - Math.min(...this.emptySearchTimesMs) >= REQUIRED_EMPTY_SEARCH_SPAN_MS;
     await this.commit({ type: isConclusive ? 'checkout_not_found' : 'request_failed' });
   }
 

@@ -14,6 +14,8 @@ const SEARCH_INTERVAL_MS = 5 * SECOND_MS;
 const BACKGROUND_POLL_INTERVAL_MS = 15 * SECOND_MS;
 const UPDATE_TIMEOUT_MS = 120 * SECOND_MS;
 const LATE_APPROVAL_WINDOW_MS = 10 * MINUTE_MS;
+/** No create request stays in transit for this long. */
+const MAX_REQUEST_DELAY_MS = 60 * MINUTE_MS;
 export const CHECKOUT_RETENTION_MS = 30 * DAY_MS;
 
 /** The latest lookup of the payment on screen. */
@@ -27,6 +29,7 @@ const NO_LOOKUP: LookupStatus = { checkedAtMonotonicMs: null, error: null };
 interface TrackedPayment {
   session: CheckoutSession;
   requestedSend: SendMode;
+  trackedSinceMonotonicMs: number;
   /** `Payment.updatedAt` as last observed, and the monotonic time of that update. */
   updatedAt: string;
   updatedAtMonotonicMs: number;
@@ -101,19 +104,28 @@ export class PaymentTracker {
     }
     if (error?.kind === 'unknown') return { next: 'back_off', minimumDelayMs: error.retryAfterMs };
 
-    await this.expireIfNotRetained(payment);
-    return error && payment.resolution === 'unresolved'
-      ? { next: 'back_off' }
-      : this.getNextPoll(paymentId);
+    const isAbsent = error ? error.code === 'not_found' : this.isKnownNotCreated(paymentId);
+    if (isAbsent) await this.expireIfPastRetention(payment);
+    const hasFailed = error && (!isAbsent || payment.resolution === 'unresolved');
+    return hasFailed ? { next: 'back_off' } : this.getNextPoll(paymentId);
   }
 
   private async suspendUntilRelink(payment: Payment): Promise<PollOutcome> {
     await commitPaymentEvent(this.context, payment, { type: 'request_failed' });
-    await this.expireIfNotRetained(payment);
+    if (this.context.store.getState().business?.accountRef !== payment.accountRef)
+      await this.expireIfPastRetention(payment);
     return STOP_POLLING;
   }
 
-  private async expireIfNotRetained(payment: Payment): Promise<void> {
+  private isKnownNotCreated(paymentId: string): boolean {
+    const payment = this.findTrackablePayment(paymentId);
+    if (payment?.closeReason !== 'not_created') return false;
+    const { trackedSinceMonotonicMs } = this.getTracked(payment);
+    return this.context.clock.getMonotonicMs() - trackedSinceMonotonicMs >= MAX_REQUEST_DELAY_MS;
+  }
+
+  /** The wall clock can be wrong, so this is only for a payment that no lookup can find. */
+  private async expireIfPastRetention(payment: Payment): Promise<void> {
     if (getAgeMs(payment.createdAt, this.context.clock.getEpochMs()) < CHECKOUT_RETENTION_MS)
       return;
     await commitPaymentEvent(this.context, payment, { type: 'retention_expired' });
@@ -123,28 +135,35 @@ export class PaymentTracker {
     const tracked = this.getTracked(payment);
     const { requestedSend } = tracked;
     tracked.requestedSend = 'none';
-    if (payment.resolution !== 'unresolved' || payment.isCancelRequested) return 'none';
-    if (requestedSend !== 'none') return requestedSend;
+    const sendMode =
+      requestedSend === 'none' && payment.checkoutRef === null ? 'resend' : requestedSend;
+    return this.canSend(payment.id, sendMode) ? sendMode : 'none';
+  }
 
-    const isResendSafe =
-      payment.id === this.attendedPaymentId &&
-      isWithinCheckoutDeadline(payment, this.context.clock.getEpochMs());
-    return payment.checkoutRef === null && isResendSafe ? 'resend' : 'none';
+  /** Reads the current state, because the cashier can leave while a request waits for a token. */
+  private canSend(paymentId: string, sendMode: SendMode): boolean {
+    const payment = this.findTrackablePayment(paymentId);
+    if (payment?.resolution !== 'unresolved' || payment.isCancelRequested) return false;
+    if (sendMode === 'first' || payment.checkoutRef !== null) return true;
+    return (
+      paymentId === this.attendedPaymentId &&
+      isWithinCheckoutDeadline(payment, this.context.clock.getEpochMs())
+    );
   }
 
   private getNextPoll(paymentId: string): PollOutcome {
     const payment = this.findTrackablePayment(paymentId);
-    if (
-      !payment ||
-      (payment.resolution === 'provisional' && !this.isInLateApprovalWindow(payment))
-    ) {
+    if (!payment) {
       this.trackedPayments.delete(paymentId);
       return STOP_POLLING;
     }
     // This also records the time of any update that the lookup made.
     const isRecent = this.getMsSinceUpdate(payment) < UPDATE_TIMEOUT_MS;
-    if (payment.resolution === 'provisional')
-      return { next: 'repeat', delayMs: BACKGROUND_POLL_INTERVAL_MS };
+    if (payment.resolution === 'provisional') {
+      return this.isInLateApprovalWindow(payment)
+        ? { next: 'repeat', delayMs: BACKGROUND_POLL_INTERVAL_MS }
+        : STOP_POLLING;
+    }
     if (payment.checkoutRef === null) return { next: 'repeat', delayMs: SEARCH_INTERVAL_MS };
 
     const isLive =
@@ -175,8 +194,11 @@ export class PaymentTracker {
     const { clock } = this.context;
     const { id, saleId, updatedAt } = payment;
     const tracked = this.trackedPayments.get(id) ?? {
-      session: new CheckoutSession(this.context, { id, saleId }),
+      session: new CheckoutSession(this.context, { id, saleId }, (sendMode) =>
+        this.canSend(id, sendMode),
+      ),
       requestedSend: 'none',
+      trackedSinceMonotonicMs: clock.getMonotonicMs(),
       updatedAt,
       updatedAtMonotonicMs:
         clock.getMonotonicMs() - Math.max(0, getAgeMs(updatedAt, clock.getEpochMs())),

@@ -1,9 +1,9 @@
 import type { Payment } from '../../domain/payment';
-import type { Refund } from '../../domain/refund';
-import { replaceRefund } from '../../domain/sale';
+import { isRefundBlocking, type Refund } from '../../domain/refund';
+import { replaceRefund, type Sale } from '../../domain/sale';
 import { getAgeMs, MINUTE_MS, SECOND_MS } from '../../domain/timestamp';
-import { requireBusiness } from '../../storage/Transaction';
-import type { ProviderRefund, TerminalResult } from '../../terminal/TerminalService';
+import { requireBusiness, type Transaction } from '../../storage/Transaction';
+import type { ListedRefund, ProviderRefund, TerminalResult } from '../../terminal/TerminalService';
 import { callProvider } from '../callProvider';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
 import { STOP_POLLING, type Poller, type PollOutcome } from './Poller';
@@ -19,10 +19,11 @@ interface PendingRefund {
   payment: Payment;
 }
 
-type RefundUpdate = Pick<Refund, 'status' | 'providerRefundRef'> & { failureMessage: string };
+type RefundUpdate = Pick<Refund, 'status' | 'providerRefundRef'>;
 
 /** Sends each stored card refund and follows it until it completes or fails. */
 export class RefundTracker {
+  /** The refunds for which no request can have taken effect. */
   private readonly unsentRefundIds = new Set<string>();
 
   constructor(
@@ -45,36 +46,45 @@ export class RefundTracker {
   }
 
   private async poll(refundId: string): Promise<PollOutcome> {
-    const isFirstRequest = this.unsentRefundIds.delete(refundId);
     const pending = this.listPendingRefunds().find(({ refund }) => refund.id === refundId);
-    if (!pending || !this.canRequest(pending)) return STOP_POLLING;
+    if (!pending || !this.isAccountLinked(pending.payment)) return STOP_POLLING;
+    // An abandoned refund is never resent, because the manager may have made it another way.
+    if (pending.refund.abandonment && pending.refund.providerRefundRef === null)
+      return this.searchRefund(pending);
 
     const result = await this.requestStatus(pending);
+    if (result.ok || result.error.kind === 'unknown') this.unsentRefundIds.delete(refundId);
     if (result.ok) {
-      await this.commitUpdate(pending, {
-        ...result.value,
-        failureMessage: REPORTED_FAILURE_MESSAGE,
-      });
+      await this.commitUpdate(pending, result.value, REPORTED_FAILURE_MESSAGE);
       return result.value.status === 'pending' ? this.getNextPoll(pending.refund) : STOP_POLLING;
     }
     const { error } = result;
     if (error.kind === 'unknown') return { next: 'back_off', minimumDelayMs: error.retryAfterMs };
     // The rejection of a resend says nothing about the original request.
-    if (!isFirstRequest) return this.getNextPoll(pending.refund);
-    await this.commitUpdate(pending, {
-      status: 'failed',
-      providerRefundRef: null,
-      failureMessage: error.message,
-    });
+    if (!this.unsentRefundIds.has(refundId)) return this.getNextPoll(pending.refund);
+    await this.commitUpdate(pending, { status: 'failed', providerRefundRef: null }, error.message);
+    this.unsentRefundIds.delete(refundId);
     return STOP_POLLING;
   }
 
-  /** An abandoned refund is never resent, because the manager may have made it another way. */
-  private canRequest({ refund, payment }: PendingRefund): boolean {
+  private isAccountLinked(payment: Payment): boolean {
     const { business } = this.context.store.getState();
-    const isAccountLinked =
-      Boolean(business?.linkedAt) && business?.accountRef === payment.accountRef;
-    return isAccountLinked && (refund.providerRefundRef !== null || refund.abandonment === null);
+    return Boolean(business?.linkedAt) && business?.accountRef === payment.accountRef;
+  }
+
+  /** Looks for the refund among those of its payment, which cannot create one. */
+  private async searchRefund({ refund, payment }: PendingRefund): Promise<PollOutcome> {
+    const result = await callProvider(this.context, (terminalService) =>
+      terminalService.listPaymentRefunds(getProviderPaymentRef(payment)),
+    );
+    if (!result.ok) return this.getNextPoll(refund);
+    const isFound = await this.context.database.transact(async (transaction) => {
+      const sale = await transaction.getSale(payment.saleId);
+      const match = findUnclaimedRefund(sale, refund, result.value);
+      if (match) this.stageUpdate(transaction, sale, refund.id, match, REPORTED_FAILURE_MESSAGE);
+      return match !== undefined;
+    });
+    return isFound ? this.getNextPoll(refund) : STOP_POLLING;
   }
 
   private requestStatus({
@@ -82,9 +92,7 @@ export class RefundTracker {
     payment,
   }: PendingRefund): Promise<TerminalResult<ProviderRefund>> {
     const { providerRefundRef, amountMinor, idempotencyKey, reason } = refund;
-    const { providerPaymentRef } = payment;
-    if (providerPaymentRef === null)
-      throw new Error(`Payment ${payment.id} has no providerPaymentRef.`);
+    const providerPaymentRef = getProviderPaymentRef(payment);
     const { currency } = requireBusiness(this.context.store.getState());
     return callProvider(this.context, (terminalService) =>
       providerRefundRef === null
@@ -99,27 +107,40 @@ export class RefundTracker {
     );
   }
 
-  private commitUpdate(pending: PendingRefund, update: RefundUpdate): Promise<void> {
-    const { status, providerRefundRef, failureMessage } = update;
+  private commitUpdate(
+    { refund, payment }: PendingRefund,
+    update: RefundUpdate,
+    failureMessage: string,
+  ): Promise<void> {
     return this.context.database.transact(async (transaction) => {
-      const sale = await transaction.getSale(pending.payment.saleId);
-      const refund = sale.refunds.find(({ id }) => id === pending.refund.id);
-      if (refund?.status !== 'pending') return;
-      if (status === 'pending' && providerRefundRef === refund.providerRefundRef) return;
-
-      const posting = transaction.createPosting(
-        getCurrentTimestamp(this.context.clock),
-        refund.ledgerId,
-      );
-      const failure =
-        status === 'failed' ? { ...posting, message: failureMessage, isAcknowledged: false } : null;
-      transaction.saveSale(replaceRefund(sale, { ...refund, status, providerRefundRef, failure }));
+      const sale = await transaction.getSale(payment.saleId);
+      this.stageUpdate(transaction, sale, refund.id, update, failureMessage);
     });
+  }
+
+  private stageUpdate(
+    transaction: Transaction,
+    sale: Sale,
+    refundId: string,
+    { status, providerRefundRef }: RefundUpdate,
+    failureMessage: string,
+  ): void {
+    const refund = sale.refunds.find(({ id }) => id === refundId);
+    if (refund?.status !== 'pending') return;
+    if (status === 'pending' && providerRefundRef === refund.providerRefundRef) return;
+
+    const posting = transaction.createPosting(
+      getCurrentTimestamp(this.context.clock),
+      refund.ledgerId,
+    );
+    const failure =
+      status === 'failed' ? { ...posting, message: failureMessage, isAcknowledged: false } : null;
+    transaction.saveSale(replaceRefund(sale, { ...refund, status, providerRefundRef, failure }));
   }
 
   private getNextPoll(refund: Refund): PollOutcome {
     const intervalMs =
-      getAgeMs(refund.createdAt, this.context.clock.getEpochMs()) * POLL_INTERVAL_PER_AGE;
+      Math.abs(getAgeMs(refund.createdAt, this.context.clock.getEpochMs())) * POLL_INTERVAL_PER_AGE;
     return {
       next: 'repeat',
       delayMs: Math.min(MAX_POLL_INTERVAL_MS, Math.max(MIN_POLL_INTERVAL_MS, intervalMs)),
@@ -137,4 +158,29 @@ export class RefundTracker {
         ),
       );
   }
+}
+
+function getProviderPaymentRef({ id, providerPaymentRef }: Payment): string {
+  if (providerPaymentRef === null) throw new Error(`Payment ${id} has no providerPaymentRef.`);
+  return providerPaymentRef;
+}
+
+/** The provider does not return idempotency keys, so a refund is matched by its amount. */
+function findUnclaimedRefund(
+  sale: Sale,
+  refund: Refund,
+  listedRefunds: readonly ListedRefund[],
+): ListedRefund | undefined {
+  const equalRefunds = sale.refunds.filter(
+    ({ paymentId, amountMinor }) =>
+      paymentId === refund.paymentId && amountMinor === refund.amountMinor,
+  );
+  // A refund that is still being sent can own the listed one.
+  if (equalRefunds.some((other) => isRefundBlocking(other) && other.providerRefundRef === null))
+    return undefined;
+  return listedRefunds.find(
+    ({ amountMinor, providerRefundRef }) =>
+      amountMinor === refund.amountMinor &&
+      !equalRefunds.some((other) => other.providerRefundRef === providerRefundRef),
+  );
 }

@@ -70,14 +70,19 @@ export class TenderService {
   /** Resolves once the payment is stored. Its progress then appears in `ShopState.cart`. */
   chargeCard(charge: CardCharge = {}): Promise<Payment> {
     return runTillOperation(this.context, async () => {
-      assertCanCharge(this.context.store.getState(), charge.amountMinor);
+      const { store } = this.context;
+      assertCanCharge(store.getState(), charge.amountMinor);
+      const approvalCount = countApprovals(store.getState().cart);
       const outcomes = await this.lookUpEarlierAttempts();
-      if (outcomes.some(({ next }) => next === 'back_off'))
+      if (outcomes.some(({ next }) => next === 'back_off')) {
+        // The lookup can have found that the account is unlinked.
+        assertCanCharge(store.getState(), charge.amountMinor);
         throw new AppError('offline', NO_CONNECTION_MESSAGE);
+      }
 
       // The key is stored before it is sent, so that a restart can always find the checkout.
       const payment = await this.context.database.transact((transaction) =>
-        this.stageCardPayment(transaction, charge),
+        this.stageCardPayment(transaction, charge, approvalCount),
       );
       void this.tracker.send(payment, 'first');
       return payment;
@@ -101,8 +106,18 @@ export class TenderService {
     return Promise.all(provisionalPayments.map((payment) => this.tracker.lookUp(payment)));
   }
 
-  private async stageCardPayment(transaction: Transaction, charge: CardCharge): Promise<Payment> {
+  private async stageCardPayment(
+    transaction: Transaction,
+    charge: CardCharge,
+    expectedApprovalCount: number,
+  ): Promise<Payment> {
     const sale = await getPayableCart(transaction);
+    if (countApprovals(sale) !== expectedApprovalCount) {
+      throw new AppError(
+        'conflict',
+        'An earlier card payment on this sale has just gone through. Check it before you charge again.',
+      );
+    }
     const { state } = transaction;
     const amountMinor = charge.amountMinor ?? getDueMinor(sale);
     assertCanCharge(state, amountMinor);
@@ -189,6 +204,10 @@ async function getPayableCart(transaction: Transaction): Promise<Sale> {
     throw new AppError('conflict', 'A card payment on this sale is still being checked.');
   }
   return sale;
+}
+
+function countApprovals(sale: Sale | null): number {
+  return sale?.payments.filter(({ status }) => status === 'approved').length ?? 0;
 }
 
 function createTenderedPayment(sale: Sale, origin: PaymentOrigin, tender: CashTender): Payment {

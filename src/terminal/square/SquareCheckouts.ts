@@ -1,6 +1,7 @@
 import type { Checkout, CheckoutSummary } from '../../domain/checkout';
+import { DAY_MS } from '../../domain/timestamp';
 import type { Clock } from '../../platform/interfaces';
-import type { CheckoutRequest, TerminalResult } from '../TerminalService';
+import type { CheckoutQuery, CheckoutRequest, TerminalResult } from '../TerminalService';
 import { CardAttemptMonitor } from './CardAttemptMonitor';
 import { createUnknownOutcome, mapResult } from './squareErrors';
 import { readAllPages, type SquareClient } from './squareHttp';
@@ -20,6 +21,8 @@ import {
 
 const CHECKOUTS_PATH = '/v2/terminals/checkouts';
 const SEARCH_PAGE_SIZE = 100;
+/** With a larger error in the device's clock, Square's TLS certificate would not be valid. */
+const MAX_CLOCK_ERROR_MS = 400 * DAY_MS;
 
 /** The body depends only on `request`, because a resend must repeat it exactly. */
 function buildCreateBody(request: CheckoutRequest): object {
@@ -78,6 +81,7 @@ export class SquareCheckouts {
       path: CHECKOUTS_PATH,
       body: buildCreateBody(request),
       schema: newCheckoutResponseSchema,
+      canSend: request.canSend,
     });
     return mapResult(result, ({ checkout }) => ({ ref: checkout.id }));
   }
@@ -107,27 +111,34 @@ export class SquareCheckouts {
     return isStillOpen ? result : lookup;
   }
 
-  async listCheckouts(filter: {
-    terminalId: string;
-    createdAfter: number;
-  }): Promise<TerminalResult<CheckoutSummary[]>> {
+  /** Returns the oldest first. */
+  async listCheckouts({
+    terminalId,
+    createdAfter,
+    minimumCount = 0,
+  }: CheckoutQuery): Promise<TerminalResult<CheckoutSummary[]>> {
+    const startMs = minimumCount > 0 ? createdAfter - MAX_CLOCK_ERROR_MS : createdAfter;
     const query = {
-      filter: {
-        device_id: filter.terminalId,
-        created_at: { start_at: new Date(filter.createdAfter).toISOString() },
-      },
-      // In ascending order a checkout created during the search cannot shift the earlier pages.
-      sort: { sort_order: 'ASC' },
+      filter: { device_id: terminalId, created_at: { start_at: new Date(startMs).toISOString() } },
+      sort: { sort_order: 'DESC' },
     };
-    const result = await readAllPages((cursor) =>
-      this.client.sendRequest({
-        method: 'POST',
-        path: `${CHECKOUTS_PATH}/search`,
-        body: { query, limit: SEARCH_PAGE_SIZE, cursor },
-        schema: checkoutPageSchema,
-      }),
+    const result = await readAllPages(
+      (cursor) =>
+        this.client.sendRequest({
+          method: 'POST',
+          path: `${CHECKOUTS_PATH}/search`,
+          body: { query, limit: SEARCH_PAGE_SIZE, cursor },
+          schema: checkoutPageSchema,
+        }),
+      (checkouts) =>
+        checkouts.length >= minimumCount &&
+        checkouts.some(({ created_at }) => Date.parse(created_at) < createdAfter),
     );
-    return mapResult(result, (checkouts) => checkouts.map(toCheckoutSummary));
+    return mapResult(result, (checkouts) => {
+      // A checkout created during the search can shift an item onto a second page.
+      const checkoutsById = new Map(checkouts.map((checkout) => [checkout.id, checkout]));
+      return [...checkoutsById.values()].reverse().map(toCheckoutSummary);
+    });
   }
 
   private async resolveCheckout(checkout: SquareCheckout): Promise<TerminalResult<Checkout>> {

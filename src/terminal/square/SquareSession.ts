@@ -18,6 +18,7 @@ const REFRESH_AGE_MS = 7 * 24 * HOUR_MS;
 const EARLY_REFRESH_INTERVAL_MS = HOUR_MS;
 /** The second attempt can use a token that another call obtained and that has since lapsed. */
 const MAX_ATTEMPT_COUNT = 3;
+const WITHDRAWN_MESSAGE = 'This was stopped before it was sent.';
 
 type TokenGrant =
   | { grant_type: 'authorization_code'; code: string; code_verifier: string; redirect_uri: string }
@@ -41,6 +42,7 @@ export class SquareSession implements SquareClient {
     let credentials = await this.refreshEarlyIfDue(loaded.value);
 
     for (let attemptCount = 1; ; attemptCount += 1) {
+      if (request.canSend?.() === false) return createRejection('refused', WITHDRAWN_MESSAGE);
       const result = await sendHttpRequest(this.dependencies, request, credentials.accessToken);
       const isTokenRejected = !result.ok && result.error.code === 'unauthorised';
       if (!isTokenRejected || attemptCount === MAX_ATTEMPT_COUNT) return result;

@@ -12,7 +12,7 @@ import {
 } from './squareDevices';
 import { createRejection } from './squareErrors';
 import type { SquareFetch } from './squareHttp';
-import { getRefund, getRefundedAmount, refundPayment } from './squareRefunds';
+import { getRefund, getRefundedAmount, listPaymentRefunds, refundPayment } from './squareRefunds';
 import { SquareSession } from './SquareSession';
 
 interface SquareDependencies {
@@ -44,6 +44,7 @@ function createUnconfiguredService(secureStorage: SecureStorage): TerminalServic
     listCheckouts: rejectAsNotConfigured,
     refundPayment: rejectAsNotConfigured,
     getRefund: rejectAsNotConfigured,
+    listPaymentRefunds: rejectAsNotConfigured,
     getRefundedAmount: rejectAsNotConfigured,
   };
 }
@@ -74,6 +75,7 @@ export function createSquareTerminalService(dependencies: SquareDependencies): T
     listCheckouts: (query) => checkouts.listCheckouts(query),
     refundPayment: (request) => refundPayment(session, request),
     getRefund: (providerRefundRef) => getRefund(session, providerRefundRef),
+    listPaymentRefunds: (providerPaymentRef) => listPaymentRefunds(session, providerPaymentRef),
     getRefundedAmount: (providerPaymentRef) => getRefundedAmount(session, providerPaymentRef),
   };
 }

@@ -40,6 +40,8 @@ export interface SquareRequest<Value> {
   schema: z.ZodType<Value>;
   /** Treats a 4xx response as a result when its body also matches `schema`. */
   acceptsErrorBody?: boolean;
+  /** Checked before each attempt. False rejects the request unsent. */
+  canSend?: () => boolean;
 }
 
 /** Sends requests on behalf of the linked account. */
@@ -119,6 +121,7 @@ export function sendHttpRequest<Value>(
 /** Fails rather than returning part of a list, because callers draw conclusions from absence. */
 export async function readAllPages<Item>(
   readPage: (cursor: string | undefined) => Promise<TerminalResult<Page<Item>>>,
+  hasEnoughItems: (items: readonly Item[]) => boolean = () => false,
 ): Promise<TerminalResult<Item[]>> {
   const items: Item[] = [];
   let cursor: string | undefined;
@@ -126,7 +129,7 @@ export async function readAllPages<Item>(
     const page = await readPage(cursor);
     if (!page.ok) return page;
     items.push(...page.value.items);
-    if (!page.value.cursor) return { ok: true, value: items };
+    if (!page.value.cursor || hasEnoughItems(items)) return { ok: true, value: items };
     cursor = page.value.cursor;
   }
   return createUnknownOutcome('provider_error');

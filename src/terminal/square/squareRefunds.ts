@@ -1,4 +1,10 @@
-import type { ProviderRefund, RefundRequest, TerminalResult } from '../TerminalService';
+import { sumBy } from '../../domain/arithmetic';
+import type {
+  ListedRefund,
+  ProviderRefund,
+  RefundRequest,
+  TerminalResult,
+} from '../TerminalService';
 import { mapResult } from './squareErrors';
 import { truncateText, type SquareClient } from './squareHttp';
 import { getPayment } from './squarePayments';
@@ -53,6 +59,29 @@ export async function getRefund(
   return mapResult(await readRefund(client, refundId), toProviderRefund);
 }
 
+async function readRefunds(
+  client: SquareClient,
+  refundIds: readonly string[],
+): Promise<TerminalResult<ListedRefund[]>> {
+  const refunds: ListedRefund[] = [];
+  for (const result of await Promise.all(refundIds.map((id) => readRefund(client, id)))) {
+    if (!result.ok) return result;
+    refunds.push({
+      ...toProviderRefund(result.value),
+      amountMinor: result.value.amount_money.amount,
+    });
+  }
+  return { ok: true, value: refunds };
+}
+
+export async function listPaymentRefunds(
+  client: SquareClient,
+  paymentId: string,
+): Promise<TerminalResult<ListedRefund[]>> {
+  const payment = await getPayment(client, paymentId);
+  return payment.ok ? readRefunds(client, payment.value.refund_ids ?? []) : payment;
+}
+
 /** Reads each refund, because Square does not say whether `refunded_money` counts pending ones. */
 export async function getRefundedAmount(
   client: SquareClient,
@@ -63,12 +92,7 @@ export async function getRefundedAmount(
   const { refund_ids: refundIds, refunded_money: refundedMoney } = payment.value;
   if (!refundIds) return { ok: true, value: refundedMoney?.amount ?? 0 };
 
-  let refundedMinor = 0;
-  for (const refund of await Promise.all(refundIds.map((id) => readRefund(client, id)))) {
-    if (!refund.ok) return refund;
-    if (toProviderRefund(refund.value).status !== 'failed') {
-      refundedMinor += refund.value.amount_money.amount;
-    }
-  }
-  return { ok: true, value: refundedMinor };
+  return mapResult(await readRefunds(client, refundIds), (refunds) =>
+    sumBy(refunds, ({ status, amountMinor }) => (status === 'failed' ? 0 : amountMinor)),
+  );
 }
