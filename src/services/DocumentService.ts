@@ -49,7 +49,7 @@ export class DocumentService {
         } finally {
           uri = await writer.close();
         }
-        await sharing.shareFile({ title: file.title, uri, kind: file.kind });
+        await idleLock.deferUntil(sharing.shareFile({ title: file.title, uri, kind: file.kind }));
       },
     );
   }

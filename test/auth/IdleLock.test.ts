@@ -70,3 +70,31 @@ test('does not lock while an export makes progress', async () => {
   });
   expect(shop.state.session).not.toBeNull();
 });
+
+describe('while a file’s share sheet is open', () => {
+  let closeShareSheet: () => void;
+
+  beforeEach(async () => {
+    jest
+      .spyOn(shop.platform.sharing, 'shareFile')
+      .mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+    void shop.services.catalogueFiles.exportCatalogue();
+    await shop.clock.advanceBy(0);
+    await shop.clock.advanceBy(6 * MINUTE_MS);
+  });
+
+  test('the timeout does not lock', () => {
+    expect(shop.state.session).not.toBeNull();
+  });
+
+  test('closing the sheet after the timeout locks', async () => {
+    closeShareSheet();
+    await shop.clock.advanceBy(0);
+    expect(shop.state.session).toBeNull();
+  });
+
+  test('input to the app after the timeout locks', () => {
+    shop.services.context.idleLock.recordActivity();
+    expect(shop.state.session).toBeNull();
+  });
+});

@@ -12,6 +12,7 @@ export class IdleLock {
   /** Null while stopped, and while nobody is signed in. */
   private lastActivity: Activity | null = null;
   private cancelTimer: (() => void) | null = null;
+  private isDeferred = false;
 
   constructor(
     private readonly store: ShopStore,
@@ -32,7 +33,22 @@ export class IdleLock {
     return () => stopFunctions.forEach((stop) => stop());
   }
 
+  /**
+   * Postpones the lock until `shareSheet` settles or the app receives input. iOS cannot dismiss a
+   * modal from under a share sheet, and the empty modal would then block every touch.
+   */
+  async deferUntil(shareSheet: Promise<void>): Promise<void> {
+    this.isDeferred = true;
+    try {
+      await shareSheet;
+    } finally {
+      this.isDeferred = false;
+      this.enforceTimeout();
+    }
+  }
+
   recordActivity(): void {
+    this.isDeferred = false;
     // Input that arrives after the timeout, but before its timer has fired, must not extend it.
     this.enforceTimeout();
     if (this.lastActivity) this.lastActivity = this.readClocks();
@@ -46,7 +62,7 @@ export class IdleLock {
   /** Locks if the timeout has passed, and otherwise schedules the next check. */
   private enforceTimeout(): void {
     this.cancelTimer?.();
-    if (!this.lastActivity) return;
+    if (!this.lastActivity || this.isDeferred) return;
     const now = this.readClocks();
     // The monotonic clock pauses while the device sleeps, and the wall clock can be set back.
     const idleMs = Math.max(
