@@ -14,4 +14,6 @@ export const sizes = {
   contentMaxWidth: 600,
   dialogMaxWidth: 480,
   tabletMinWidth: 768,
+  /** With a scanner or a hardware keyboard, iOS reports its shortcut bar as a shorter keyboard. */
+  softKeyboardMinHeight: 120,
 };
