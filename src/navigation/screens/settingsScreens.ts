@@ -1,3 +1,4 @@
+import { BackupScreen } from '../../screens/backup/BackupScreen';
 import { BusinessDetailsScreen } from '../../screens/settings/BusinessDetailsScreen';
 import { CurrencyScreen } from '../../screens/settings/CurrencyScreen';
 import { DeleteDataScreen } from '../../screens/settings/DeleteDataScreen';
@@ -12,5 +13,6 @@ export const SETTINGS_SCREENS: ScreenDefinitions = {
   Currency: { component: CurrencyScreen, isManagerOnly: true },
   TaxRates: { component: TaxRatesScreen, isManagerOnly: true },
   ReceiptFooter: { component: ReceiptFooterScreen, isManagerOnly: true },
+  Backup: { component: BackupScreen, isManagerOnly: true },
   DeleteData: { component: DeleteDataScreen, isManagerOnly: true },
 };

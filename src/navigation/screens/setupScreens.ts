@@ -1,3 +1,4 @@
+import { RestoreScreen } from '../../screens/backup/RestoreScreen';
 import { LinkAccountScreen } from '../../screens/terminals/LinkAccountScreen';
 import { PairTerminalScreen } from '../../screens/terminals/PairTerminalScreen';
 import { SetupManagerScreen } from '../../screens/setup/SetupManagerScreen';
@@ -13,6 +14,7 @@ export const SETUP_SCREENS: ScreenDefinitions = {
   SetupManager: { component: SetupManagerScreen },
   SetupPin: { component: SetupPinScreen },
   SetupRecoveryCode: { component: SetupRecoveryCodeScreen },
+  Restore: { component: RestoreScreen },
   LinkAccount: { component: LinkAccountScreen },
   PairTerminal: { component: PairTerminalScreen },
 };

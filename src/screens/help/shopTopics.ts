@@ -74,15 +74,25 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
       {
         title: 'Back up every week',
         paragraphs: [
-          'If this device is lost or broken, its sales go with it. A manager can make one in “Settings”, under “Backup”. Save the file somewhere other than this device.',
+          'If this device is lost or broken, its sales go with it. A manager can open “Backup” in “Settings” and tap “Back up now”.',
+          'The file isn’t encrypted, so anyone who has it can read your accounts. Keep it somewhere safe, off this device. Don’t edit it: an edited file can’t be restored.',
         ],
       },
       {
         title: 'Move to a new device',
         steps: [
           'Open Tillway on the new device and tap “Restore from a backup”.',
-          'Choose the file and set a new manager PIN.',
-          'Link your terminal account again, and give everyone else a new PIN in “Staff”.',
+          'Tap “Choose backup file”, and check the shop’s name and the backup’s date.',
+          'Choose your name and a new PIN, check the next receipt number, then tap “Restore shop”.',
+          'Write down the new recovery code and tap “Relink account”. Your terminals stay paired.',
+          'Sign in, and give everyone else a new PIN in “Staff”.',
+        ],
+      },
+      {
+        title: 'After a restore',
+        paragraphs: [
+          'Sales made after the backup aren’t restored. Stop selling on the old device.',
+          'A sale that was unfinished in the backup may have been paid since. Check the old device or your Square Dashboard before you charge or refund it.',
         ],
       },
     ],

@@ -13,6 +13,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useFormatMoney, useShop } from '../../state/useShop';
 import { useTicker } from '../../state/useTicker';
+import { RESTORED_PAYMENT_WARNING } from './attentionContent';
 import { ReasonDialog } from './ReasonDialog';
 import { formatDestination } from './refundLabels';
 
@@ -44,6 +45,8 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
   const amount = useFormatMoney()(item.amountMinor);
   const [dialog, setDialog] = useState<'repay' | 'settle' | null>(null);
   const saleId = item.sale.id;
+  const { method, isRestored } = item.payment;
+  const warning = isRestored ? `${RESTORED_PAYMENT_WARNING}\n\n` : '';
   const repay = useAction(async () => {
     const { groupId } = await refunds.repayPayment(saleId, item.recordId);
     setDialog(null);
@@ -57,7 +60,12 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
 
   return (
     <>
-      <Button isCompact label="Refund to card" onPress={() => setDialog('repay')} />
+      <Button
+        isCompact
+        variant={isRestored ? 'secondary' : 'primary'}
+        label={method === 'card' ? 'Refund to card' : 'Refund in cash'}
+        onPress={() => setDialog('repay')}
+      />
       <Button
         isCompact
         variant="secondary"
@@ -67,7 +75,7 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
       <ConfirmDialog
         isVisible={dialog === 'repay'}
         title={`Refund ${amount}?`}
-        message={`It goes back to ${formatDestination(item.payment)}. This can’t be undone.`}
+        message={`${warning}It goes back to ${formatDestination(item.payment)}. This can’t be undone.`}
         confirmLabel="Confirm refund"
         isLoading={repay.isRunning}
         error={repay.errorMessage}
@@ -77,7 +85,11 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
       <ReasonDialog
         isVisible={dialog === 'settle'}
         title={`Mark ${amount} as settled?`}
-        message="Only do this if the customer has been paid back another way. If the money came from the drawer, record it as cash out too."
+        message={
+          isRestored
+            ? 'Do this if the customer had their goods, or was paid back on the old device.'
+            : 'Only do this if the customer has been paid back another way. If the money came from the drawer, record it as cash out too.'
+        }
         fieldLabel="How was it settled?"
         confirmLabel="Confirm settled"
         onSubmit={(reason) => refunds.settleExternally(saleId, item.recordId, reason)}

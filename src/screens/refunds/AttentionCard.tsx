@@ -23,6 +23,7 @@ export function AttentionCard({ item, onOpenSale }: AttentionCardProps): ReactEl
   const isManager = useIsManager();
   const { icon, tone, title } = ATTENTION_CONTENT[item.kind];
   const { sale, payment } = item;
+  const isDoubtful = item.kind === 'money_owed' && payment.isRestored;
   const details = [
     sale.receiptNo && `#${sale.receiptNo}`,
     formatRelativeDateTime(item.createdAt, useToday()),
@@ -34,7 +35,7 @@ export function AttentionCard({ item, onOpenSale }: AttentionCardProps): ReactEl
       <ListRow
         icon={icon}
         iconTone={tone}
-        title={title}
+        title={isDoubtful ? 'Check before refunding' : title}
         subtitle={details.filter(Boolean).join(' · ') + card}
         value={formatMoney(item.amountMinor)}
         hasChevron={onOpenSale !== undefined}

@@ -61,10 +61,15 @@ export function formatAttentionCount(kind: AttentionKind, count: number): string
   return formatCount(count, ...ATTENTION_CONTENT[kind].countLabels);
 }
 
+export const RESTORED_PAYMENT_WARNING =
+  'This payment came from a backup. The sale may have been finished or refunded on the old device, so the customer may be owed nothing.';
+
 /** What happened, then what to do. */
-export function explainAttentionItem({ kind, sale, note }: AttentionItem): string {
+export function explainAttentionItem({ kind, sale, payment, note }: AttentionItem): string {
   switch (kind) {
     case 'money_owed':
+      if (payment.isRestored)
+        return `${RESTORED_PAYMENT_WARNING} Check first. If they had their goods, mark it as settled.`;
       return sale.status === 'voided'
         ? 'The card was charged, but the sale was cancelled. The customer needs this money back.'
         : 'The card was charged for more than the sale needed. The customer needs this money back.';
