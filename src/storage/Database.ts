@@ -157,7 +157,7 @@ export class Database {
 
   private async rebuildDerivedData(): Promise<void> {
     const { nextSaleId } = this.store.getState().manifest;
-    const builder = new DerivedDataBuilder(this.jsonStore);
+    const builder = new DerivedDataBuilder(this.jsonStore, { hasOutdatedData: true });
     try {
       await this.saveDerivedDataVersion(null);
       for (let firstId = 1; firstId < nextSaleId; firstId += SALES_PER_BATCH) {
@@ -165,6 +165,7 @@ export class Database {
         const saleIds = createRange(firstId, firstId + SALES_PER_BATCH).map(String);
         await builder.addSales(await readSales(this.jsonStore, saleIds));
       }
+      await builder.flushEntries();
       await this.saveDerivedDataVersion(DERIVED_DATA_VERSION);
     } finally {
       this.store.setState({ rebuildProgress: null });

@@ -81,7 +81,7 @@ export class JsonStore {
   }
 }
 
-export function parseDerivedText(text: string): unknown {
+function parseDerivedText(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {

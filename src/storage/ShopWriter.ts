@@ -17,7 +17,7 @@ export class ShopWriter {
   private readonly derivedDataBuilder: DerivedDataBuilder;
 
   constructor(private readonly jsonStore: JsonStore) {
-    this.derivedDataBuilder = new DerivedDataBuilder(jsonStore);
+    this.derivedDataBuilder = new DerivedDataBuilder(jsonStore, { hasOutdatedData: false });
   }
 
   /** Keeps the ids below these from being issued again, even if their records are never added. */
@@ -60,6 +60,7 @@ export class ShopWriter {
   }
 
   async finish(records: CompleteShopRecords): Promise<void> {
+    await this.derivedDataBuilder.flushEntries();
     await this.jsonStore.writeAtomically([
       ...Object.entries(records),
       [MANIFEST_KEY, this.manifest],

@@ -5,9 +5,11 @@ import { addProductTally, listProductTallies, type ProductTotals } from '../doma
 import type { Sale } from '../domain/sale';
 import { getDay, getMonth, getTimeOfDay } from '../domain/timestamp';
 import { addTotals, createEmptyTotals, getNetMinor, type Totals } from '../domain/totals';
+import { listSaleTerms, type HistoryIndexEntry } from './historyIndex';
 import type { RecordEntries } from './JsonStore';
 import {
   getDayKey,
+  getHistoryIndexKey,
   getHistoryPageKey,
   getLedgerKey,
   getMonthKey,
@@ -38,9 +40,12 @@ export interface SaleChange {
 type ReadValues = (keys: string[]) => Promise<unknown[]>;
 
 /** An in-place update of the derived value under `key`. */
-interface Update {
+interface Update<Value = unknown> {
   key: string;
-  applyTo(value: unknown): unknown;
+  createEmpty(): Value;
+  /** True if `value` already reflects this update, so that it need not be written again. */
+  isApplied?(value: Value): boolean;
+  applyTo(value: Value): void;
 }
 
 /** Returns the derived values that `changes` alter. Commits and rebuilds both use it. */
@@ -51,8 +56,14 @@ export async function calculateDerivedEntries(
   const updates = changes.flatMap(listSaleUpdates);
   const keys = [...new Set(updates.map(({ key }) => key))];
   const values = await readValues(keys);
-  const entries: RecordEntries = new Map(keys.map((key, index) => [key, values[index]]));
-  for (const update of updates) entries.set(update.key, update.applyTo(entries.get(update.key)));
+  const storedEntries = new Map(keys.map((key, index) => [key, values[index]]));
+  const entries: RecordEntries = new Map();
+  for (const update of updates) {
+    const value = entries.get(update.key) ?? storedEntries.get(update.key) ?? update.createEmpty();
+    if (update.isApplied?.(value)) continue;
+    update.applyTo(value);
+    entries.set(update.key, value);
+  }
   return entries;
 }
 
@@ -60,19 +71,29 @@ function listSaleUpdates({ previous, next }: SaleChange): Update[] {
   const previousIds = new Set(previous ? listLedgerEntries(previous).map(({ id }) => id) : []);
   const newEntries = listLedgerEntries(next).filter(({ id }) => !previousIds.has(id));
   const updates = newEntries.flatMap(listEntryUpdates);
-  if (next.closure) updates.push(createHistoryUpdate(next, next.closure.sequenceNo));
+  if (next.closure) updates.push(...listHistoryUpdates(next, next.closure.sequenceNo));
   return updates;
 }
 
-function createHistoryUpdate(sale: Sale, sequenceNo: number): Update {
-  const key = getHistoryPageKey(Math.floor(sequenceNo / HISTORY_PAGE_SIZE));
-  return createUpdate<HistoryPage>(
-    key,
+function listHistoryUpdates(sale: Sale, sequenceNo: number): Update[] {
+  const pageIndex = Math.floor(sequenceNo / HISTORY_PAGE_SIZE);
+  const pageUpdate = createUpdate<HistoryPage>(
+    getHistoryPageKey(pageIndex),
     () => [],
     (page) => {
       page[sequenceNo % HISTORY_PAGE_SIZE] = createHistoryRow(sale);
     },
   );
+  const indexUpdate: Omit<Update<HistoryIndexEntry>, 'key'> = {
+    createEmpty: () => [],
+    // The newest page is last, so a search from the end stops at once.
+    isApplied: (pageIndexes) => pageIndexes.lastIndexOf(pageIndex) >= 0,
+    applyTo: (pageIndexes) => insertSorted(pageIndexes, pageIndex),
+  };
+  return [
+    pageUpdate,
+    ...listSaleTerms(sale).map((term) => ({ key: getHistoryIndexKey(term), ...indexUpdate })),
+  ];
 }
 
 function listEntryUpdates(entry: LedgerEntry): Update[] {
@@ -108,16 +129,9 @@ function listProductUpdates({ sale, at }: LedgerEntry): Update[] {
 function createUpdate<Value>(
   key: string,
   createEmpty: () => Value,
-  mutate: (value: Value) => void,
-): Update {
-  return {
-    key,
-    applyTo(storedValue) {
-      const value = (storedValue as Value | null) ?? createEmpty();
-      mutate(value);
-      return value;
-    },
-  };
+  applyTo: (value: Value) => void,
+): Update<Value> {
+  return { key, createEmpty, applyTo };
 }
 
 function createEmptyDayRecord(): DayRecord {

@@ -1,50 +1,56 @@
 import { createRange } from '../domain/collections';
 import type { DayRange } from '../domain/dayRange';
-import { createRowMatcher, getSearchTerm, type HistoryFilter } from '../domain/historyFilter';
+import { createRowMatcher, type HistoryFilter } from '../domain/historyFilter';
 import type { HistoryRow } from '../domain/historyRow';
 import type { Day } from '../domain/timestamp';
-import type { NumberRange, Tally } from '../domain/totals';
+import type { Tally } from '../domain/totals';
 import { HISTORY_PAGE_SIZE, type DayRecord, type HistoryPage } from './derivedData';
-import { parseDerivedText, type JsonStore } from './JsonStore';
-import { getDayKey, getHistoryPageKey } from './keys';
+import { listFilterTerms, type HistoryIndexEntry } from './historyIndex';
+import type { JsonStore } from './JsonStore';
+import { getDayKey, getHistoryIndexKey, getHistoryPageKey } from './keys';
 import { readRangeTotals } from './reportQueries';
 
-/** The indexes of the pages that can hold a sale from `range`, or null if there are none. */
-export async function readPageRange(
+/** The indexes of the pages that can hold a match, newest first. */
+export async function readCandidatePages(
+  jsonStore: JsonStore,
+  filter: HistoryFilter,
+  rowCount: number,
+): Promise<number[]> {
+  let pageIndexes = await readPagesInRange(jsonStore, filter.range, rowCount);
+  for (const terms of listFilterTerms(filter)) {
+    const entries = await jsonStore.readDerived<HistoryIndexEntry>(terms.map(getHistoryIndexKey));
+    const pagesWithTerm = new Set(entries.flatMap((entry) => entry ?? []));
+    pageIndexes = pageIndexes.filter((pageIndex) => pagesWithTerm.has(pageIndex));
+  }
+  return pageIndexes.reverse();
+}
+
+async function readPagesInRange(
   jsonStore: JsonStore,
   range: DayRange | null,
   rowCount: number,
-): Promise<NumberRange> {
+): Promise<number[]> {
   const sequenceRange = range
     ? (await readRangeTotals(jsonStore, range)).sequenceRange
     : { first: 0, last: rowCount - 1 };
-  if (!sequenceRange || rowCount === 0) return null;
-  return {
-    first: Math.floor(sequenceRange.first / HISTORY_PAGE_SIZE),
-    last: Math.floor(sequenceRange.last / HISTORY_PAGE_SIZE),
-  };
+  if (!sequenceRange) return [];
+  return createRange(
+    Math.floor(sequenceRange.first / HISTORY_PAGE_SIZE),
+    Math.floor(sequenceRange.last / HISTORY_PAGE_SIZE) + 1,
+  );
 }
 
-/** Returns the matching rows of the pages from `firstIndex` to `lastIndex`, newest first. */
+/** Returns the matching rows of each page in turn, newest first within a page. */
 export async function readMatchingRows(
   jsonStore: JsonStore,
   filter: HistoryFilter,
-  firstIndex: number,
-  lastIndex: number,
+  pageIndexes: readonly number[],
 ): Promise<HistoryRow[]> {
-  const keys = createRange(firstIndex, lastIndex + 1).map(getHistoryPageKey);
-  const conditions = listTextConditions(filter);
+  const pages = await jsonStore.readDerived<HistoryPage>(pageIndexes.map(getHistoryPageKey));
   const matchesRow = createRowMatcher(filter);
-  const rows: HistoryRow[] = [];
-  for (const text of await jsonStore.readTexts(keys)) {
-    if (text === null) continue;
-    const canMatch = conditions.every((fragments) => fragments.some((part) => text.includes(part)));
-    if (!canMatch) continue;
-    for (const row of parseDerivedText(text) as HistoryPage) {
-      if (row && matchesRow(row)) rows.push(row);
-    }
-  }
-  return rows.reverse();
+  return pages.flatMap((page) =>
+    (page ?? []).filter((row): row is HistoryRow => row !== null && matchesRow(row)).reverse(),
+  );
 }
 
 /** The count and gross of each day's paid sales. */
@@ -59,28 +65,4 @@ export async function readSalesByDay(
     if (record) salesByDay[day] = record.totals.sales;
   });
   return salesByDay;
-}
-
-/**
- * A page can hold a match only if its JSON contains one fragment from each condition. Searching
- * the text is much cheaper than parsing it.
- */
-function listTextConditions(filter: HistoryFilter): string[][] {
-  const { status, staffId, method } = filter;
-  const searchTerm = getSearchTerm(filter);
-  const conditions: string[][] = [];
-  if (searchTerm !== '') {
-    conditions.push([
-      `${serialiseField('receiptNo', Number(searchTerm))},`,
-      serialiseField('last4', searchTerm),
-    ]);
-  }
-  if (status) conditions.push([serialiseField('status', status)]);
-  if (staffId) conditions.push([serialiseField('staffId', staffId)]);
-  if (method) conditions.push([method === 'cash' ? serialiseField('hasCash', true) : '"cards":[{']);
-  return conditions;
-}
-
-function serialiseField(name: keyof HistoryRow | 'last4', value: unknown): string {
-  return `"${name}":${JSON.stringify(value)}`;
 }

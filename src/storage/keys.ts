@@ -4,7 +4,7 @@ import type { Day } from '../domain/timestamp';
 export const STORAGE_VERSION = 1;
 
 /** Raise it when the format of derived data changes. That data is rebuilt, never migrated. */
-export const DERIVED_DATA_VERSION = 1;
+export const DERIVED_DATA_VERSION = 2;
 
 export const BUSINESS_KEY = 'business';
 export const MANIFEST_KEY = 'manifest';
@@ -17,6 +17,7 @@ export const getSaleKey = (saleId: string): string => `sale/${saleId}`;
 export const getShiftKey = (shiftId: string): string => `shift/${shiftId}`;
 
 export const getHistoryPageKey = (pageIndex: number): string => `derived/history/${pageIndex}`;
+export const getHistoryIndexKey = (term: string): string => `derived/index/${term}`;
 export const getDayKey = (day: Day): string => `derived/day/${day}`;
 export const getMonthKey = (month: string): string => `derived/month/${month}`;
 export const getLedgerKey = (ledgerId: string): string => `derived/ledger/${ledgerId}`;

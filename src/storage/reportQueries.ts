@@ -1,9 +1,9 @@
 import { sumBy } from '../domain/arithmetic';
 import { createRange } from '../domain/collections';
-import { listDays, splitIntoMonthsAndDays, type DayRange } from '../domain/dayRange';
+import { listDays, splitByMonth, splitIntoMonthsAndDays, type DayRange } from '../domain/dayRange';
 import { addProductTally, type ProductTotals } from '../domain/productTotals';
 import type { Baseline } from '../domain/reportPeriod';
-import type { Day } from '../domain/timestamp';
+import { getMonth, type Day } from '../domain/timestamp';
 import { getNetMinor, sumTotals, type Totals } from '../domain/totals';
 import { PRODUCT_SHARD_COUNT, type DayRecord } from './derivedData';
 import type { JsonStore } from './JsonStore';
@@ -49,6 +49,20 @@ async function readRangeAddends(jsonStore: JsonStore, range: DayRange): Promise<
   const dayRecords = await jsonStore.readDerived<DayRecord>(days.map(getDayKey));
   const addends = [...monthTotals, ...dayRecords.map((record) => record?.totals ?? null)];
   return addends.filter((totals) => totals !== null);
+}
+
+/**
+ * The months and days whose product totals add up to those of `range`. A month stands in for its
+ * days when the range holds all of its sales, as "this month" does.
+ */
+export async function readSalePeriods(jsonStore: JsonStore, range: DayRange): Promise<string[]> {
+  const months = splitByMonth(range).map(({ firstDay }) => getMonth(firstDay));
+  const monthTotals = await jsonStore.readDerived<Totals>(months.map(getMonthKey));
+  return months.flatMap((month, index) => {
+    const saleDays = Object.keys(monthTotals[index]?.salesByDay ?? {});
+    const daysInRange = saleDays.filter((day) => range.firstDay <= day && day <= range.lastDay);
+    return daysInRange.length > 0 && daysInRange.length === saleDays.length ? month : daysInRange;
+  });
 }
 
 /** A product is always in the same shard, so each shard can be summed and ranked on its own. */

@@ -4,6 +4,7 @@ import type { Sale } from '../../src/domain/sale';
 import { DAY_MS, getDay } from '../../src/domain/timestamp';
 import { listDayItems } from '../../src/screens/history/historyListItems';
 import type { HistoryResult } from '../../src/services/history/HistoryService';
+import { refundAmount } from '../shifts/shiftActions';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
 const SALE_COUNT = 1_400;
@@ -95,6 +96,18 @@ describe('a long history', () => {
     expect(countPageReads()).toBe(1);
   });
 
+  test('reads only the page that holds a receipt number', async () => {
+    const countPageReads = spyOnPageReads();
+    await listIds({ searchText: '12' });
+    expect(countPageReads()).toBe(1);
+  });
+
+  test('reads no page for a status that no sale has', async () => {
+    const countPageReads = spyOnPageReads();
+    await listIds({ status: 'voided' });
+    expect(countPageReads()).toBe(0);
+  });
+
   test('reads no page after an abort', async () => {
     const countPageReads = spyOnPageReads();
     const controller = new AbortController();
@@ -132,6 +145,14 @@ describe('a long history', () => {
     const [result] = await readResults(shop, { method: 'cash' });
     expect(result!.salesByDay).toEqual({});
   });
+});
+
+test('finds an old sale by the status that a later refund gave it', async () => {
+  const shop = await createTestShop();
+  const sale = await shop.sellByCash(500);
+  await refundAmount(shop, sale, 100);
+  const [result] = await readResults(shop, { status: 'partially_refunded' });
+  expect(result!.rows.map(({ saleId }) => saleId)).toEqual([sale.id]);
 });
 
 test('a new shop has an empty history', async () => {

@@ -1,8 +1,8 @@
 import { selectsWholeDays, type HistoryFilter } from '../../domain/historyFilter';
 import type { HistoryRow } from '../../domain/historyRow';
 import { getDay, type Day } from '../../domain/timestamp';
-import type { NumberRange, Tally } from '../../domain/totals';
-import { readMatchingRows, readPageRange, readSalesByDay } from '../../storage/historyQueries';
+import type { Tally } from '../../domain/totals';
+import { readCandidatePages, readMatchingRows, readSalesByDay } from '../../storage/historyQueries';
 import { requireStaff } from '../access';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -11,8 +11,8 @@ const MIN_ROW_COUNT = 40;
 /** Bounds how long one read can delay a sale. */
 const MAX_PAGES_PER_READ = 8;
 
-/** The stored pages that are still to be read. */
-export type HistoryCursor = NonNullable<NumberRange>;
+/** The indexes of the stored pages that are still to be read, newest first. */
+export type HistoryCursor = readonly number[];
 
 export interface HistoryResult {
   /** Newest first. */
@@ -38,28 +38,24 @@ export class HistoryService {
     const rows: HistoryRow[] = [];
     // One page usually suffices. The batch grows only while matches are scarce.
     let pageCount = 1;
-    while (pages && rows.length < MIN_ROW_COUNT && !signal?.aborted) {
-      const { first, last } = pages;
-      const batchFirst = Math.max(first, last - pageCount + 1);
+    while (pages.length > 0 && rows.length < MIN_ROW_COUNT && !signal?.aborted) {
+      const batch = pages.slice(0, pageCount);
       rows.push(
-        ...(await database.read((jsonStore) =>
-          readMatchingRows(jsonStore, filter, batchFirst, last),
-        )),
+        ...(await database.read((jsonStore) => readMatchingRows(jsonStore, filter, batch))),
       );
-      pages = batchFirst > first ? { first, last: batchFirst - 1 } : null;
+      pages = pages.slice(pageCount);
       pageCount = Math.min(pageCount * 2, MAX_PAGES_PER_READ);
     }
 
     const days = selectsWholeDays(filter) ? [...new Set(rows.map(({ at }) => getDay(at)))] : [];
     const salesByDay = await database.read((jsonStore) => readSalesByDay(jsonStore, days));
-    return { rows, salesByDay, nextCursor: pages };
+    return { rows, salesByDay, nextCursor: pages.length > 0 ? pages : null };
   }
 
-  private async findPages({ status, range }: HistoryFilter): Promise<HistoryCursor | null> {
-    if (status === 'open') return null;
+  private async findPages(filter: HistoryFilter): Promise<HistoryCursor> {
     const { database, store } = this.context;
     return database.read((jsonStore) =>
-      readPageRange(jsonStore, range, store.getState().manifest.nextSequenceNo),
+      readCandidatePages(jsonStore, filter, store.getState().manifest.nextSequenceNo),
     );
   }
 }

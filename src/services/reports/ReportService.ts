@@ -1,4 +1,4 @@
-import { dayRangeSchema, splitIntoMonthsAndDays, type DayRange } from '../../domain/dayRange';
+import { dayRangeSchema, type DayRange } from '../../domain/dayRange';
 import { parseInput } from '../../domain/fields';
 import type { ProductTally } from '../../domain/productTotals';
 import { compareNet, type Report } from '../../domain/report';
@@ -11,6 +11,7 @@ import {
   readBaselineNetMinor,
   readProductShard,
   readRangeTotals,
+  readSalePeriods,
 } from '../../storage/reportQueries';
 import { requireManager } from '../access';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -47,8 +48,8 @@ export class ReportService {
   async listTopProducts(range: DayRange): Promise<ProductTally[]> {
     const { store, database } = this.context;
     requireManager(store.getState());
-    const { months, days } = splitIntoMonthsAndDays(parseInput(dayRangeSchema, range));
-    const periods = [...months, ...days];
+    parseInput(dayRangeSchema, range);
+    const periods = await database.read((jsonStore) => readSalePeriods(jsonStore, range));
     let topProducts: ProductTally[] = [];
     for (const shardIndex of PRODUCT_SHARD_INDEXES) {
       const shard = await database.read((jsonStore) =>
