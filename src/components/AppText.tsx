@@ -14,7 +14,7 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
 
@@ -45,7 +46,7 @@ export function ConfirmDialog({
 
   return (
     <Overlay isVisible={isVisible} label={title} placement="center" onClose={handleClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <FormScrollView contentContainerStyle={styles.body}>
         <AppText role="heading" variant="header">
           {title}
         </AppText>
@@ -69,7 +70,7 @@ export function ConfirmDialog({
             onPress={onCancel}
           />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Overlay>
   );
 }

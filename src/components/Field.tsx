@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
@@ -19,9 +19,10 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+  ref,
+}: FieldProps & { children: ReactNode; ref?: Ref<View> }): ReactElement {
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       {!isLabelHidden && (
         <AppText variant="label" tone="secondary">
           {label}

@@ -30,7 +30,6 @@ export function MoneyField({
     <TextField
       placeholder={formatMoney(0, currency)}
       inputMode="numeric"
-      returnKeyType="done"
       {...fieldProps}
       value={text}
       onChangeText={handleChangeText}

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
+import { sizes } from '../theme/tokens';
+import { FocusedFieldContext } from './FocusedFieldContext';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -15,19 +18,19 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const ENTRY_DURATION_MS = 180;
+const ENTRY_DISTANCE = 24;
+
+function isSoftKeyboardOpen(): boolean {
+  return Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) >= sizes.softKeyboardMinHeight;
+}
+
 /** The modal window, backdrop and panel under Sheet and ConfirmDialog. */
-export function Overlay({
-  isVisible,
-  label,
-  placement,
-  onClose,
-  hasFixedHeight = false,
-  children,
-}: OverlayProps): ReactElement {
-  const { spacing } = useTheme();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isBottom = placement === 'bottom';
+export function Overlay({ isVisible, label, ...contentProps }: OverlayProps): ReactElement {
+  // A keyboard that is already open would cover the panel: KeyboardAvoidingView sees only changes.
+  useEffect(() => {
+    if (isVisible && isSoftKeyboardOpen()) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <Modal
@@ -36,11 +39,54 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present or dismiss a modal during another's animation, and React Native
+      // does not retry. The content animates instead.
+      animationType="none"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={contentProps.onClose}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      {/* The modal fills the display, so its insets can differ from those of the app's view. */}
+      <SafeAreaProvider>
+        {/* A field in the panel must not scroll the screen beneath it. */}
+        <FocusedFieldContext value={null}>
+          <OverlayContent {...contentProps} />
+        </FocusedFieldContext>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function OverlayContent({
+  placement,
+  onClose,
+  hasFixedHeight = false,
+  children,
+}: Omit<OverlayProps, 'isVisible' | 'label'>): ReactElement {
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isBottom = placement === 'bottom';
+  const bottomInsets = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  const entryProgress = useSharedValue(0);
+  useEffect(
+    () => entryProgress.set(withTiming(1, { duration: ENTRY_DURATION_MS })),
+    [entryProgress],
+  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
+  const riseStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
+  }));
+
+  return (
+    <>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop}>
+        <Animated.View style={[styles.scrim, fadeStyle]} />
+      </Pressable>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -54,32 +100,33 @@ export function Overlay({
             !isBottom && { paddingBottom: insets.bottom + spacing.gutter },
           ]}
         >
-          <View
+          <Animated.View
+            // The escape gesture travels up the native views, so this one must not be flattened.
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
-              isBottom
-                ? [styles.bottomPanel, { paddingBottom: insets.bottom }]
-                : styles.centerPanel,
+              isBottom ? [styles.bottomPanel, bottomInsets] : styles.centerPanel,
               hasFixedHeight && styles.fixedHeight,
+              riseStyle,
             ]}
           >
             {children}
-          </View>
+          </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   backdrop: {
     position: 'absolute',
     inset: 0,
-    backgroundColor: colors.backdrop,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  scrim: { flex: 1, backgroundColor: colors.backdrop },
   fill: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter },

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -57,16 +58,15 @@ export function Screen({
           </View>
         )}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
-            keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, body]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, body]}>{children}</View>
         )}

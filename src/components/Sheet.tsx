@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { useIsTablet } from '../theme/useIsTablet';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScreenHeader } from './ScreenHeader';
@@ -50,9 +51,7 @@ export function Sheet({
         />
       </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
       ) : (
         <View style={[styles.body, styles.fill]}>{children}</View>
       )}

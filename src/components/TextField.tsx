@@ -1,9 +1,10 @@
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Field, type FieldProps } from './Field';
+import { FocusedFieldContext } from './FocusedFieldContext';
 import type { IconComponent } from './IconComponent';
 import { useInputFrameStyles } from './useInputFrameStyles';
 import { UserActivityContext } from './UserActivityContext';
@@ -35,9 +36,12 @@ export function TextField({
   const frameStyles = useInputFrameStyles();
   const [isFocused, setIsFocused] = useState(false);
   const recordActivity = use(UserActivityContext);
+  const setFocusedField = use(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+  const hasNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
         style={[
           frameStyles.frame,
@@ -53,6 +57,9 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // An iOS number pad has no return key. With a key type, it gains a button that closes it.
+          returnKeyType={hasNumberPad ? 'done' : undefined}
           {...inputProps}
           onChangeText={(text) => {
             recordActivity();
@@ -60,10 +67,12 @@ export function TextField({
           }}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
