@@ -2,10 +2,12 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { DevRoot } from './DevRoot';
+import { emulateFontScale } from './platform/emulateFontScale';
 import { preserveCoveredLayout } from './platform/preserveCoveredLayout';
 import { consumeLaunchOptions } from './simulator/launchOptions';
 import { startSimulator } from './simulator/Simulator';
 
+emulateFontScale();
 preserveCoveredLayout();
 
 const launchOptions = consumeLaunchOptions();
