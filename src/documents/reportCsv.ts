@@ -61,7 +61,7 @@ export const REFUNDS_CSV: LedgerCsv = {
   header: [
     'Time',
     'Receipt',
-    'Manager',
+    'Refunded by',
     'Type',
     'Method',
     'Amount',

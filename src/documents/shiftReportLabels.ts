@@ -6,12 +6,12 @@ import { formatCount } from '../domain/text';
 
 export const OUTSTANDING_ITEM_LABELS: Record<OutstandingItem['kind'], string> = {
   unresolved_payment: 'Card payment being checked',
-  abandoned_payment: 'Abandoned card payment',
-  part_payment: 'Paid on an unfinished sale',
+  abandoned_payment: 'Card payment abandoned',
+  part_payment: 'Taken on an unfinished sale',
   money_owed: 'Owed to a customer',
-  pending_refund: 'Card refund on its way',
-  abandoned_refund: 'Abandoned card refund',
-  failed_refund: 'Card refund that failed',
+  pending_refund: 'Card refund pending',
+  abandoned_refund: 'Card refund abandoned',
+  failed_refund: 'Card refund failed',
 };
 
 export const UNCHECKED_REASON_LABELS: Record<UncheckedReason, string> = {

@@ -3,6 +3,7 @@ import { formatDateTime } from '../domain/dateLabels';
 import { formatMoney } from '../domain/money';
 import { PAYMENT_METHOD_LABELS, paymentMethodSchema } from '../domain/payment';
 import type { Reconciliation } from '../domain/reconciliation';
+import { getCarriedPaymentsMinor, listNetTax } from '../domain/report';
 import type { ShiftReport } from '../domain/shiftReport';
 import { formatCount, formatInteger } from '../domain/text';
 import { getTimeOfDay, type Timestamp } from '../domain/timestamp';
@@ -32,9 +33,10 @@ export function listFigureSections(report: ShiftReport): ReportSection[] {
     createSalesSection(report),
     createDrawerSection(report),
     createCashMovementSection(report),
-    { title: 'Payments taken', lines: listMethodRows(report, totals.paymentsByMethod) },
-    { title: 'Money refunded', lines: listMethodRows(report, totals.refundsByMethod) },
+    { title: 'Money taken', lines: listMethodRows(report, totals.paymentsByMethod) },
+    { title: 'Money returned', lines: listMethodRows(report, totals.refundsByMethod) },
     createExcludedMoneySection(report),
+    createPartPaymentSection(report),
     createCarryOverSection(report),
     createCardBrandSection(report),
     {
@@ -54,8 +56,8 @@ export function listShiftDetailLines(report: ShiftReport): ReportLine[] {
     ['Joined by', report.joinedByNames.join(', ')],
     [closing ? 'Closed' : 'Figures at', formatDateTime(report.createdAt)],
     ['Closed by', closing?.closedByName],
-    ['First receipt', totals.receiptRange ? `#${totals.receiptRange.first}` : undefined],
-    ['Last receipt', totals.receiptRange ? `#${totals.receiptRange.last}` : undefined],
+    ['First receipt', totals.receiptRange?.first.toString()],
+    ['Last receipt', totals.receiptRange?.last.toString()],
   ];
   return details.flatMap(([label, value]) => (value ? { kind: 'row', label, value } : []));
 }
@@ -95,10 +97,10 @@ export function createCarryOverSection(report: ShiftReport): ReportSection {
     ...listRowUnlessZero(report, 'Payments', report.carriedOver.receivedMinor),
     ...listRowUnlessZero(report, 'Refunds', -report.carriedOver.refundedMinor),
   ];
-  return {
-    title: 'From outside a shift',
-    lines: appendNote(rows, 'Recorded with no shift open, and included in this shift’s totals.'),
-  };
+  const note = report.closing
+    ? 'These belonged to no open shift, so they are in this report’s totals.'
+    : 'These belong to no open shift. They go into the totals of the next shift to close.';
+  return { title: 'From outside a shift', lines: appendNote(rows, note) };
 }
 
 export function createOutstandingSection(report: ShiftReport): ReportSection {
@@ -156,7 +158,7 @@ function createSalesSection(report: ShiftReport): ReportSection {
   };
 }
 
-function createExcludedMoneySection(report: ShiftReport): ReportSection {
+export function createExcludedMoneySection(report: ShiftReport): ReportSection {
   const { overpayments, voidedSales, repayments } = report.totals;
   const rows = [
     ...listTallyRow(report, 'Overpayments', overpayments),
@@ -167,6 +169,20 @@ function createExcludedMoneySection(report: ShiftReport): ReportSection {
     title: 'Not counted as sales',
     lines: appendNote(rows, 'In the card and cash totals, but not in gross, refunds or net.'),
   };
+}
+
+/** Explains why the money taken differs from the sales when a split payment spans two shifts. */
+function createPartPaymentSection(report: ShiftReport): ReportSection {
+  const carriedMinor = getCarriedPaymentsMinor(report.totals);
+  const [label, note] =
+    carriedMinor > 0
+      ? [
+          'For sales not finished here',
+          'In the card and cash totals, but not in this shift’s sales.',
+        ]
+      : ['Taken in another shift', 'For sales finished here, but not in the card and cash totals.'];
+  const rows = listRowUnlessZero(report, label, Math.abs(carriedMinor));
+  return { title: 'Part payments', lines: appendNote(rows, note) };
 }
 
 function createCardBrandSection(report: ShiftReport): ReportSection {
@@ -181,12 +197,10 @@ function createCardBrandSection(report: ShiftReport): ReportSection {
 }
 
 function createTaxSection(report: ShiftReport): ReportSection {
-  const lines = Object.entries(report.totals.taxByRate)
-    .sort(([rateA], [rateB]) => Number(rateB) - Number(rateA))
-    .flatMap(([rate, tax]) => [
-      createRow(report, `Tax at ${rate}%`, tax.taxMinor - tax.refundedTaxMinor),
-      createRow(report, 'Included in net sales of', tax.salesMinor - tax.refundedMinor, 'detail'),
-    ]);
+  const lines = listNetTax(report.totals).flatMap((tax) => [
+    createRow(report, `Tax at ${tax.taxRatePct}%`, tax.netTaxMinor),
+    createRow(report, 'Included in net sales of', tax.salesMinor - tax.refundedMinor, 'detail'),
+  ]);
   return { title: 'Tax, after refunds', lines };
 }
 
@@ -227,5 +241,5 @@ function listOmissionNote(omittedCount: number): ReportLine[] {
 }
 
 function describeOrigin(at: Timestamp, receiptNo: number | null): string {
-  return receiptNo === null ? formatDateTime(at) : `#${receiptNo} · ${formatDateTime(at)}`;
+  return receiptNo === null ? formatDateTime(at) : `Receipt ${receiptNo} · ${formatDateTime(at)}`;
 }

@@ -67,3 +67,8 @@ export function formatCard(
   const brand = CARD_BRAND_LABELS[card.cardBrand ?? 'other'];
   return [brand, card.cardType, card.last4 && `•••• ${card.last4}`].filter(Boolean).join(' ');
 }
+
+/** `formatCard` with a no-break space, so that the last 4 digits wrap together with their mask. */
+export function formatCardLabel(card: Parameters<typeof formatCard>[0]): string {
+  return formatCard(card).replace('• ', '•\u00A0');
+}

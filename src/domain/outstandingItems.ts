@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { listAttentionItems, type AttentionKind } from './attention';
 import { amountMinorSchema, timestampSchema } from './fields';
-import { getAppliedMinor, isPaymentBlocking, type Payment } from './payment';
-import type { Refund } from './refund';
-import { getOwedMinor, isSaleOpen, type Sale } from './sale';
+import { getAppliedMinor } from './payment';
+import { isSaleOpen, type Sale } from './sale';
 
 /** Money whose outcome a shift report cannot state yet. */
 export const outstandingItemSchema = z.object({
@@ -24,35 +24,36 @@ export const outstandingItemSchema = z.object({
 });
 export type OutstandingItem = z.infer<typeof outstandingItemSchema>;
 
+/** The kinds on the right are stored in Z-reports, so they cannot be renamed. */
+const OUTSTANDING_KINDS: Record<AttentionKind, OutstandingItem['kind']> = {
+  money_owed: 'money_owed',
+  payment_unresolved: 'unresolved_payment',
+  payment_abandoned: 'abandoned_payment',
+  refund_pending: 'pending_refund',
+  refund_abandoned: 'abandoned_refund',
+  refund_failed: 'failed_refund',
+};
+
+/** The sale's attention items and, while it is open, the money taken towards it. */
 export function listOutstandingItems(sale: Sale): OutstandingItem[] {
+  const saleFields = { saleId: sale.id, receiptNo: sale.receiptNo };
+  const partPayments = sale.payments.filter(
+    (payment) => isSaleOpen(sale) && getAppliedMinor(payment) > 0,
+  );
   return [
-    ...sale.payments.flatMap((payment) => listPaymentItems(sale, payment)),
-    ...sale.refunds.flatMap((refund) => listRefundItems(sale, refund)),
+    ...partPayments.map((payment): OutstandingItem => ({
+      ...saleFields,
+      kind: 'part_payment',
+      ledgerId: payment.shiftId,
+      amountMinor: getAppliedMinor(payment),
+      at: payment.createdAt,
+    })),
+    ...listAttentionItems([sale]).map(({ kind, recordId, payment, amountMinor, createdAt }) => ({
+      ...saleFields,
+      kind: OUTSTANDING_KINDS[kind],
+      ledgerId: sale.refunds.find(({ id }) => id === recordId)?.ledgerId ?? payment.shiftId,
+      amountMinor,
+      at: createdAt,
+    })),
   ];
-}
-
-function listPaymentItems(sale: Sale, payment: Payment): OutstandingItem[] {
-  const createItem = (kind: OutstandingItem['kind'], amountMinor: number): OutstandingItem => ({
-    kind,
-    saleId: sale.id,
-    receiptNo: sale.receiptNo,
-    ledgerId: payment.shiftId,
-    amountMinor,
-    at: payment.createdAt,
-  });
-  if (isPaymentBlocking(payment)) return [createItem('unresolved_payment', payment.requestedMinor)];
-  if (payment.abandonment && payment.resolution !== 'final')
-    return [createItem('abandoned_payment', payment.requestedMinor)];
-  return [
-    createItem('part_payment', isSaleOpen(sale) ? getAppliedMinor(payment) : 0),
-    createItem('money_owed', getOwedMinor(sale, payment)),
-  ].filter(({ amountMinor }) => amountMinor > 0);
-}
-
-function listRefundItems(sale: Sale, refund: Refund): OutstandingItem[] {
-  const { ledgerId, amountMinor, createdAt: at } = refund;
-  const fields = { saleId: sale.id, receiptNo: sale.receiptNo, ledgerId, amountMinor, at };
-  if (refund.status === 'pending')
-    return [{ ...fields, kind: refund.abandonment ? 'abandoned_refund' : 'pending_refund' }];
-  return refund.failure?.isAcknowledged === false ? [{ ...fields, kind: 'failed_refund' }] : [];
 }

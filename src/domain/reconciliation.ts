@@ -69,6 +69,18 @@ export function listUnrecordedCheckouts<Summary extends CheckoutSummary>(
   );
 }
 
+/** Removes the unrecorded charges that `earlierDifferences`, from other Z-reports, already list. */
+export function omitReportedCharges(
+  charges: readonly CardDifference[],
+  earlierDifferences: readonly CardDifference[],
+): CardDifference[] {
+  // A difference stores no reference, but its time is the provider's, to the millisecond.
+  const getChargeKey = ({ at, recordedMinor, providerMinor }: CardDifference): string =>
+    [Date.parse(at), recordedMinor, providerMinor].join('/');
+  const reportedKeys = new Set(earlierDifferences.map(getChargeKey));
+  return charges.filter((charge) => !reportedKeys.has(getChargeKey(charge)));
+}
+
 /** The payments that have no completed checkout for the same amount among `checkouts`. */
 export function listUnmatchedPayments<Item extends Payment>(
   approvedPayments: readonly Item[],

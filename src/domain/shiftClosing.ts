@@ -2,12 +2,13 @@ import { sumBy } from './arithmetic';
 import type { Business } from './business';
 import { listOutstandingItems } from './outstandingItems';
 import type { Reconciliation } from './reconciliation';
+import { sumBreakdown } from './report';
 import type { Sale } from './sale';
 import type { CashMovement, Shift } from './shift';
 import { getCashDifferenceMinor, type Drawer, type ShiftReport } from './shiftReport';
 import { getStaffName, type Staff } from './staff';
 import type { Timestamp } from './timestamp';
-import { sumTotals, type Breakdown, type Totals } from './totals';
+import { sumTotals, type Totals } from './totals';
 
 /** Keeps a shift's record far below the size limit of one stored value. */
 const MAX_LISTED_ITEM_COUNT = 100;
@@ -41,8 +42,8 @@ export function createXReport(sources: ShiftReportSources): ShiftReport {
     createdAt: sources.now,
     totals,
     carriedOver: {
-      receivedMinor: sumAmounts(carryOverTotals.paymentsByMethod),
-      refundedMinor: sumAmounts(carryOverTotals.refundsByMethod),
+      receivedMinor: sumBreakdown(carryOverTotals.paymentsByMethod),
+      refundedMinor: sumBreakdown(carryOverTotals.refundsByMethod),
     },
     salesByCashier: Object.entries(totals.salesByStaff)
       .map(([staffId, tally]) => ({ name: getStaffName(staff, staffId), ...tally }))
@@ -91,8 +92,4 @@ function calculateDrawer(shift: Shift, totals: Totals): Drawer {
   const paidOutMinor = sumMovements('out');
   const expectedMinor = openingMinor + takenMinor + paidInMinor - paidOutMinor - refundedMinor;
   return { openingMinor, takenMinor, refundedMinor, paidInMinor, paidOutMinor, expectedMinor };
-}
-
-function sumAmounts(breakdown: Breakdown): number {
-  return sumBy(Object.values(breakdown), ({ amountMinor }) => amountMinor);
 }

@@ -1,4 +1,6 @@
 import { SeededRandom } from '../../dev/sampleShop/SeededRandom';
+import { listReturnableItems } from '../../src/domain/refundAmounts';
+import type { RefundSelection } from '../../src/domain/refundPlan';
 import { getDueMinor, getOwedMinor, isSaleOpen } from '../../src/domain/sale';
 import { getClosingFigures, type ShiftReport } from '../../src/domain/shiftReport';
 import type { SampleStaffId, TestShop } from '../support/TestShop';
@@ -93,11 +95,10 @@ export class TradingDayPlayer {
     await shop.addAmount(random.getInteger(300, 3000), random.pickItem([0, 8.875, 21]));
     for (let count = random.getInteger(0, 3); count > 0; count -= 1)
       await cart.addProduct(random.pickItem(products));
-    if (random.hasOccurred(0.3))
-      await cart.setLineDiscount(random.pickItem(shop.cart.lines).id, {
-        kind: 'percent',
-        percent: 15,
-      });
+    if (random.hasOccurred(0.3)) {
+      const line = random.pickItem(shop.cart.lines);
+      await cart.updateLine(line.id, { ...line, discount: { kind: 'percent', percent: 15 } });
+    }
     if (random.hasOccurred(0.3))
       await cart.setSaleDiscount({ kind: 'amount', amountMinor: random.getInteger(1, 100) });
     this.saleIds.push(shop.cart.id);
@@ -140,13 +141,22 @@ export class TradingDayPlayer {
       quotes.filter((quote) => quote.refundableMinor > 0),
     );
     shop.terminal.configure({ nextRefundOutcome });
-    const amountMinor = random.getInteger(1, refundableMinor);
-    await refundSale(
-      shop,
-      saleId,
-      random.hasOccurred(0.2) ? { mode: 'full' } : { mode: 'amount', amountMinor },
-    );
+    await refundSale(shop, saleId, await this.pickSelection(saleId, refundableMinor));
     shop.terminal.configure({ nextRefundOutcome: 'complete' });
+  }
+
+  private async pickSelection(saleId: string, refundableMinor: number) {
+    const { shop, random } = this;
+    const items = listReturnableItems(await shop.database.getSale(saleId)).filter(
+      ({ qty, amountMinor }) => amountMinor >= qty && qty > 0,
+    );
+    const selections: RefundSelection[] = [
+      { mode: 'full' },
+      { mode: 'amount', amountMinor: random.getInteger(1, refundableMinor) },
+    ];
+    if (items.length > 0)
+      selections.push({ mode: 'items', quantities: { [random.pickItem(items).lineId]: 1 } });
+    return random.pickItem(selections);
   }
 
   private async repayOwedMoney() {

@@ -5,7 +5,7 @@ import type { Shift } from '../../src/domain/shift';
 import type { Totals } from '../../src/domain/totals';
 import { ManualClock } from '../support/ManualClock';
 import { createTestShop, type TestShop } from '../support/TestShop';
-import { calculateRawFigures, readStoredRecords, sum } from './rawFigures';
+import { calculateRawFigures, calculateRawTaxByRate, readStoredRecords, sum } from './rawFigures';
 import { createSingleDayRange, exportCsvRows } from './reportSupport';
 import { TradingDayPlayer } from './TradingDayPlayer';
 
@@ -74,6 +74,28 @@ describe.each(SEEDS)('after the trading days of seed %i', (seed) => {
     for (const range of RANGES) {
       const { totals } = await shop.services.reports.getReport(range);
       expect(getFigures(totals)).toEqual(calculateRawFigures(sales, range));
+    }
+  });
+
+  test('each report has the tax of the stored lines and refunds at each rate', async () => {
+    for (const range of RANGES) {
+      const { totals } = await shop.services.reports.getReport(range);
+      expect(totals.taxByRate).toEqual(calculateRawTaxByRate(sales, range));
+    }
+  });
+
+  test('each Z-report has the tax of its day at each rate', () => {
+    expect([...player.zReportsByShiftId.values()].map(({ totals }) => totals.taxByRate)).toEqual(
+      DAYS.map((day) => calculateRawTaxByRate(sales, createSingleDayRange(day))),
+    );
+  });
+
+  test('a fully refunded sale has had its exact tax reversed at each rate', () => {
+    const refundedSales = sales.filter(({ status }) => status === 'refunded');
+    expect(refundedSales).not.toEqual([]);
+    for (const sale of refundedSales) {
+      for (const tax of Object.values(calculateRawTaxByRate([sale], WHOLE_RANGE)))
+        expect([tax.refundedMinor, tax.refundedTaxMinor]).toEqual([tax.salesMinor, tax.taxMinor]);
     }
   });
 
@@ -158,6 +180,21 @@ describe.each(SEEDS)('after the trading days of seed %i', (seed) => {
         refundMinor: sumColumn(rows, 'Refunds with tax'),
         netTaxMinor: sumColumn(rows, 'Net tax'),
       });
+    }
+  });
+
+  test('each tax file has the stored amounts at each rate', async () => {
+    for (const range of RANGES) {
+      const entries = (await exportCsvRows(shop, 'tax', range)).map((row) => [
+        row['Tax rate %'],
+        {
+          salesMinor: sumColumn([row], 'Sales with tax'),
+          taxMinor: sumColumn([row], 'Tax on sales'),
+          refundedMinor: sumColumn([row], 'Refunds with tax'),
+          refundedTaxMinor: sumColumn([row], 'Tax on refunds'),
+        },
+      ]);
+      expect(Object.fromEntries(entries)).toEqual(calculateRawTaxByRate(sales, range));
     }
   });
 });

@@ -93,6 +93,16 @@ test('top products are the ten with the largest amounts', async () => {
   expect(topProducts.map(({ amountMinor }) => amountMinor)).toEqual(pricesMinor.slice(0, 10));
 });
 
+test('top products count only the days of a month that are in the range', async () => {
+  const shop = await createTestShop();
+  await sellAt(shop, '2027-01-15T10:00Z', 100);
+  await sellAt(shop, '2027-01-20T10:00Z', 20);
+  await sellAt(shop, '2027-02-03T10:00Z', 3);
+
+  const range = { firstDay: '2027-01-16', lastDay: '2027-02-10' };
+  expect(await shop.services.reports.listTopProducts(range)).toMatchObject([{ amountMinor: 23 }]);
+});
+
 test('a report reads derived data only', async () => {
   const shop = await createTestShop({ saleCount: 200 });
   const getMany = jest.spyOn(shop.platform.keyValueStore, 'getMany');

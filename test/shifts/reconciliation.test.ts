@@ -8,6 +8,17 @@ async function closeAndGetReconciliation(shop: TestShop) {
   return (await closeShift(shop)).closing?.reconciliation;
 }
 
+/** Charges a card, then returns storage to its earlier state, as a power loss can. */
+async function loseCardPayment(shop: TestShop, amountMinor: number) {
+  const { values } = shop.platform.keyValueStore;
+  const durableValues = new Map(values);
+  await shop.sellByCard(amountMinor);
+  values.clear();
+  for (const [key, value] of durableValues) values.set(key, value);
+  await shop.restart();
+  shop.signIn('maya');
+}
+
 describe('reconciliation', () => {
   it('matches a day of card payments on two terminals', async () => {
     const shop = await createTestShop({ saleCount: 100 });
@@ -18,19 +29,32 @@ describe('reconciliation', () => {
 
   it('reports a card payment that a power loss dropped from storage', async () => {
     const shop = await createTestShop();
-    const { values } = shop.platform.keyValueStore;
     await shop.sellByCard(500);
-    const durableValues = new Map(values);
-    await shop.sellByCard(1250);
-    values.clear();
-    for (const [key, value] of durableValues) values.set(key, value);
-    await shop.restart();
-    shop.signIn('maya');
+    await loseCardPayment(shop, 1250);
 
     expect(await closeAndGetReconciliation(shop)).toMatchObject({
       differences: [{ recordedMinor: null, providerMinor: 1250, terminalName: 'Front counter' }],
       uncheckedReason: null,
     });
+  });
+
+  it('does not repeat a lost payment that the previous Z-report lists', async () => {
+    const shop = await createTestShop();
+    await loseCardPayment(shop, 1250);
+    await closeShift(shop);
+    await shop.services.shifts.openShift(0);
+
+    expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
+  });
+
+  it('reports a second lost payment of the same amount', async () => {
+    const shop = await createTestShop();
+    await loseCardPayment(shop, 1250);
+    await closeShift(shop);
+    await shop.services.shifts.openShift(0);
+    await loseCardPayment(shop, 1250);
+
+    expect((await closeAndGetReconciliation(shop))?.differenceCount).toBe(1);
   });
 
   it('reports a payment that the provider does not have', async () => {

@@ -18,8 +18,8 @@ describe('the shift printout', () => {
     expect(renderLines(await closeShift(shop, { countedCashMinor: 10250 }))).toEqual(
       expect.arrayContaining([
         '*** Z-REPORT 1 ***',
-        'First receipt: #1',
-        'Last receipt: #2',
+        'First receipt: 1',
+        'Last receipt: 2',
         'Gross (2 sales): €17.10',
         'Refunds (1): −€2.00',
         'Net sales: €15.10',
@@ -31,6 +31,18 @@ describe('the shift printout', () => {
         'Matches the terminal',
       ]),
     );
+  });
+
+  it('accounts for a sale that one shift began and the next finished', async () => {
+    const shop = await createTestShop();
+    await shop.addAmount(1000);
+    await shop.takeCash(400);
+    const firstReport = await closeShift(shop);
+    await shop.services.shifts.openShift(0);
+    await shop.chargeCard();
+
+    expect(renderLines(firstReport)).toContain('For sales not finished here: €4.00');
+    expect(renderLines(await closeShift(shop))).toContain('Taken in another shift: €4.00');
   });
 
   it('says that an X-report can still change', async () => {

@@ -1,9 +1,9 @@
-import { formatCard } from '../../domain/card';
+import { formatCardLabel } from '../../domain/card';
 import type { Payment } from '../../domain/payment';
 
 /** Where a refund of `payment` goes. Examples: "Visa •••• 4242", "Cash". */
 export function formatDestination(payment: Payment | undefined): string {
   return payment?.method === 'card'
-    ? formatCard({ cardBrand: payment.cardBrand, last4: payment.last4 })
+    ? formatCardLabel({ cardBrand: payment.cardBrand, last4: payment.last4 })
     : 'Cash';
 }

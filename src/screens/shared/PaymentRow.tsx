@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { ENTRY_MODE_LABELS, formatCard } from '../../domain/card';
+import { ENTRY_MODE_LABELS, formatCardLabel } from '../../domain/card';
 import { PAYMENT_METHOD_LABELS, type Payment } from '../../domain/payment';
 import { useFormatMoney } from '../../state/useShop';
 import { ENTRY_MODE_ICONS } from './entryModeIcons';
@@ -32,18 +32,13 @@ export function PaymentRow({ payment, isAmountShown = true }: PaymentRowProps): 
     <ListRow
       icon={isCash ? Banknote : ENTRY_MODE_ICONS[payment.entryMode ?? 'other']}
       iconTone={badge.tone}
-      title={hasCardDetails ? formatCardTitle(payment) : PAYMENT_METHOD_LABELS[payment.method]}
+      title={hasCardDetails ? formatCardLabel(payment) : PAYMENT_METHOD_LABELS[payment.method]}
       subtitle={isCash ? describeCash(payment, formatMoney) : describeCard(payment)}
       value={isAmountShown ? formatMoney(payment.amountMinor) : undefined}
       valueTone={payment.status === 'approved' ? 'primary' : 'secondary'}
       badge={badge}
     />
   );
-}
-
-/** A no-break space keeps the last 4 digits on the same line as their mask. */
-function formatCardTitle(payment: Payment): string {
-  return formatCard(payment).replace('• ', '•\u00A0');
 }
 
 function getBadge(payment: Payment): BadgeProps {

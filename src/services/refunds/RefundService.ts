@@ -2,6 +2,7 @@ import { AppError } from '../../domain/AppError';
 import { parseInput, reasonSchema, type StaffNote } from '../../domain/fields';
 import { isOldEnoughToAbandon, type Payment, type PaymentMethod } from '../../domain/payment';
 import { createRefund, isRefundBlocking, type Refund } from '../../domain/refund';
+import { assertRefundCapacity } from '../../domain/refundCapacity';
 import {
   getRefundableMinor,
   planRefund,
@@ -138,7 +139,9 @@ export class RefundService {
         if (error) throw error;
       }
       const newGroup = this.createGroup(transaction, plan, request);
-      transaction.saveSale(replaceRefunds(sale, [...sale.refunds, ...newGroup.refunds]));
+      const refundedSale = replaceRefunds(sale, [...sale.refunds, ...newGroup.refunds]);
+      assertRefundCapacity(refundedSale, externalRefunds);
+      transaction.saveSale(refundedSale);
       return newGroup;
     });
     for (const { id, method } of group.refunds) {

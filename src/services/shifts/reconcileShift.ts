@@ -1,10 +1,11 @@
 import type { CheckoutSummary } from '../../domain/checkout';
-import { splitIntoChunks } from '../../domain/collections';
+import { createRange, splitIntoChunks } from '../../domain/collections';
 import type { Payment } from '../../domain/payment';
 import {
   createReconciliation,
   listUnmatchedPayments,
   listUnrecordedCheckouts,
+  omitReportedCharges,
   type CardDifference,
   type Reconciliation,
   type UncheckedReason,
@@ -13,7 +14,7 @@ import type { Sale } from '../../domain/sale';
 import type { Shift } from '../../domain/shift';
 import { listPairedTerminals } from '../../domain/terminal';
 import { createTimestamp, DAY_MS, getAgeMs, getDay, MINUTE_MS } from '../../domain/timestamp';
-import { readSales } from '../../storage/loadShop';
+import { readSales, readShifts } from '../../storage/loadShop';
 import { readSaleIds } from '../../storage/shiftQueries';
 import { requireBusiness } from '../../storage/Transaction';
 import type { TerminalError } from '../../terminal/TerminalService';
@@ -24,6 +25,8 @@ import type { ServiceContext } from '../ServiceContext';
 /** How far this device's clock can be ahead of the provider's without hiding a checkout. */
 const CLOCK_SKEW_MS = 15 * MINUTE_MS;
 const SALES_PER_READ = 200;
+/** How many of the newest shifts are searched for a charge that was already reported. */
+const RECENT_SHIFT_COUNT = 30;
 
 type CardPayment = Payment & Pick<Sale, 'receiptNo'>;
 type TerminalCheckout = CheckoutSummary & { deviceId: string };
@@ -60,8 +63,9 @@ export async function reconcileShift(
     ({ createdAt }) => getAgeMs(createdAt, nowMs) < CHECKOUT_RETENTION_MS,
   );
   const checkablePayments = retainedPayments.filter((payment) => payment.accountRef === accountRef);
-  const unrecorded = listUnrecordedCheckouts(search.checkouts, payments, shift.id).map((checkout) =>
-    describeUnrecordedCheckout(context, checkout),
+  const unrecorded = await listUnreportedCharges(
+    context,
+    listUnrecordedCheckouts(search.checkouts, payments, shift.id),
   );
   if (search.uncheckedReason) return createReconciliation(unrecorded, search.uncheckedReason);
 
@@ -139,6 +143,23 @@ async function lookUpPayments(
     });
   }
   return { differences, uncheckedReason: null };
+}
+
+/** The search windows of consecutive and concurrent shifts overlap, but a charge is reported once. */
+async function listUnreportedCharges(
+  context: ServiceContext,
+  checkouts: readonly TerminalCheckout[],
+): Promise<CardDifference[]> {
+  if (checkouts.length === 0) return [];
+  const { nextShiftId } = context.store.getState().manifest;
+  const shiftIds = createRange(Math.max(1, nextShiftId - RECENT_SHIFT_COUNT), nextShiftId);
+  const shifts = await context.database.read((jsonStore) =>
+    readShifts(jsonStore, shiftIds.map(String)),
+  );
+  return omitReportedCharges(
+    checkouts.map((checkout) => describeUnrecordedCheckout(context, checkout)),
+    shifts.flatMap(({ zReport }) => zReport?.closing?.reconciliation?.differences ?? []),
+  );
 }
 
 function describeUnrecordedCheckout(
