@@ -29,7 +29,7 @@ test('history, filters and search', async ({
   await captureScreenVariants('history');
   await expectAccessible(page);
 
-  await clickButton(page, /Draft/);
+  await clickButton(page, /Saved/);
   await captureScreen('sale-detail-open');
   await clickButton(page, 'Void');
   await captureScreen('sale-detail-void');

@@ -39,7 +39,7 @@ test('refunds of a split sale', async ({ page, openApp, captureScreen, captureSc
   await chargeCard(page, { kind: 'approve' });
   await clickButton(page, 'New sale');
   await openFirstReceipt(page);
-  await expectHeading(page, 'Receipt #1');
+  await expectHeading(page, 'Receipt 1');
   await captureScreenVariants('sale-detail');
   await expectAccessible(page);
 
@@ -80,6 +80,7 @@ test('refunds of a split sale', async ({ page, openApp, captureScreen, captureSc
   await clickButton(page, 'Done');
   await captureScreen('sale-detail-refund-failed');
   await page.getByText('Copy of the receipt').scrollIntoViewIfNeeded();
+  await expect(page.getByText(/1 × Flat white, 1 × Iced tea/)).toBeVisible();
   await captureScreen('sale-detail-refunds');
 });
 

@@ -48,7 +48,7 @@ test('date range and export', async ({ page, openApp, captureScreen, captureScre
   await openApp({ currency: 'JPY' });
   await signIn(page);
   await openReports(page);
-  await page.getByRole('button', { name: 'Choose dates' }).click();
+  await choosePeriod(page, 'Choose dates');
   await page.getByLabel('Tuesday 12 January 2027').click();
   await page.getByLabel('Thursday 7 January 2027').click();
   await captureScreenVariants('reports-dates');
@@ -85,6 +85,7 @@ test('date range and export', async ({ page, openApp, captureScreen, captureScre
   await expect(page.getByText('That file is incomplete')).toBeVisible();
   await captureScreen('reports-export-incomplete');
   await page.getByRole('button', { name: 'Close' }).click();
+  await choosePeriod(page, 'Choose dates');
   await choosePeriod(page, 'Yesterday');
   await captureScreen('reports-damaged-sale');
 });

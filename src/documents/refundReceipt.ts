@@ -4,7 +4,7 @@ import { formatDateTime } from '../domain/dateLabels';
 import { formatMoney } from '../domain/money';
 import { groupByTaxRate } from '../domain/pricing';
 import type { Refund } from '../domain/refund';
-import { listReturnedItems, sumAmounts } from '../domain/refundAmounts';
+import { listReturnedItems, listReturnedLines, sumAmounts } from '../domain/refundAmounts';
 import type { Sale } from '../domain/sale';
 import { formatLineLabel } from '../domain/saleLabels';
 import { getFirstName } from '../domain/text';
@@ -51,12 +51,11 @@ export function createRefundReceipt(input: RefundReceiptInput): Printout {
 }
 
 function listItemLines(sale: Sale, group: readonly Refund[], currency: string): PrintoutLine[] {
-  return listReturnedItems(group).flatMap(({ lineId, qty, amountMinor }): PrintoutLine[] => {
-    const line = sale.lines.find(({ id }) => id === lineId);
-    if (!line) return [];
-    const label = formatLineLabel({ ...line, qty });
-    return [{ kind: 'row', label, value: formatMoney(amountMinor, currency) }];
-  });
+  return listReturnedLines(sale, listReturnedItems(group)).map(({ line, amountMinor }) => ({
+    kind: 'row',
+    label: formatLineLabel(line),
+    value: formatMoney(amountMinor, currency),
+  }));
 }
 
 function listDestinationLines(sale: Sale, refund: Refund, currency: string): PrintoutLine[] {

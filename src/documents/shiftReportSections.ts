@@ -1,3 +1,4 @@
+import { sumBy } from '../domain/arithmetic';
 import { CARD_BRAND_LABELS, cardBrandSchema } from '../domain/card';
 import { formatDateTime } from '../domain/dateLabels';
 import { formatMoney } from '../domain/money';
@@ -49,17 +50,26 @@ export function listFigureSections(report: ShiftReport): ReportSection[] {
 
 /** Who ran the shift, when, and which receipts it issued. */
 export function listShiftDetailLines(report: ShiftReport): ReportLine[] {
-  const { closing, totals } = report;
-  const details: [string, string | undefined][] = [
-    ['Opened', formatDateTime(report.openedAt)],
-    ['Opened by', report.openedByName],
-    ['Joined by', report.joinedByNames.join(', ')],
-    [closing ? 'Closed' : 'Figures at', formatDateTime(report.createdAt)],
-    ['Closed by', closing?.closedByName],
-    ['First receipt', totals.receiptRange?.first.toString()],
-    ['Last receipt', totals.receiptRange?.last.toString()],
+  const { closing, joinedByNames } = report;
+  const { receiptRange } = report.totals;
+  const lines: ReportLine[] = [
+    { kind: 'row', label: 'Opened', value: formatDateTime(report.openedAt) },
+    createNote(`By ${report.openedByName}`),
   ];
-  return details.flatMap(([label, value]) => (value ? { kind: 'row', label, value } : []));
+  if (joinedByNames.length > 0) lines.push(createNote(`Joined by ${joinedByNames.join(', ')}`));
+  lines.push({
+    kind: 'row',
+    label: closing ? 'Closed' : 'Figures at',
+    value: formatDateTime(report.createdAt),
+  });
+  if (closing) lines.push(createNote(`By ${closing.closedByName}`));
+  if (receiptRange) {
+    lines.push(
+      { kind: 'row', label: 'First receipt', value: String(receiptRange.first) },
+      { kind: 'row', label: 'Last receipt', value: String(receiptRange.last) },
+    );
+  }
+  return lines;
 }
 
 export function createDrawerSection(report: ShiftReport): ReportSection {
@@ -94,8 +104,8 @@ export function createCashMovementSection(report: ShiftReport): ReportSection {
 
 export function createCarryOverSection(report: ShiftReport): ReportSection {
   const rows = [
-    ...listRowUnlessZero(report, 'Payments', report.carriedOver.receivedMinor),
-    ...listRowUnlessZero(report, 'Refunds', -report.carriedOver.refundedMinor),
+    ...listRowUnlessZero(report, 'Money taken', report.carriedOver.receivedMinor),
+    ...listRowUnlessZero(report, 'Money returned', -report.carriedOver.refundedMinor),
   ];
   const note = report.closing
     ? 'These belonged to no open shift, so they are in this report’s totals.'
@@ -150,8 +160,9 @@ function createSalesSection(report: ShiftReport): ReportSection {
   return {
     title: 'Sales',
     lines: [
-      createRow(report, `Gross (${formatCount(sales.count, 'sale')})`, sales.amountMinor),
-      createRow(report, 'After discounts of', discountMinor, 'detail'),
+      createRow(report, 'Before discounts', sales.amountMinor + discountMinor),
+      createRow(report, 'Discounts', -discountMinor),
+      createRow(report, `Gross (${formatCount(sales.count, 'sale')})`, sales.amountMinor, 'total'),
       createRow(report, `Refunds (${formatInteger(refunds.count)})`, -refunds.amountMinor),
       createRow(report, 'Net sales', getNetMinor(report.totals), 'total'),
     ],
@@ -167,7 +178,10 @@ export function createExcludedMoneySection(report: ShiftReport): ReportSection {
   ];
   return {
     title: 'Not counted as sales',
-    lines: appendNote(rows, 'In the card and cash totals, but not in gross, refunds or net.'),
+    lines: appendNote(
+      rows,
+      'Part of the money taken and returned, but not of gross, refunds or net.',
+    ),
   };
 }
 
@@ -197,10 +211,13 @@ function createCardBrandSection(report: ShiftReport): ReportSection {
 }
 
 function createTaxSection(report: ShiftReport): ReportSection {
-  const lines = listNetTax(report.totals).flatMap((tax) => [
+  const taxes = listNetTax(report.totals);
+  const lines = taxes.flatMap((tax) => [
     createRow(report, `Tax at ${tax.taxRatePct}%`, tax.netTaxMinor),
     createRow(report, 'Included in net sales of', tax.salesMinor - tax.refundedMinor, 'detail'),
   ]);
+  const totalMinor = sumBy(taxes, (tax) => tax.netTaxMinor);
+  if (taxes.length > 1) lines.push(createRow(report, 'Total tax', totalMinor, 'total'));
   return { title: 'Tax, after refunds', lines };
 }
 

@@ -27,6 +27,10 @@ export function countDays({ firstDay, lastDay }: DayRange): number {
   return (Date.parse(lastDay) - Date.parse(firstDay)) / DAY_MS + 1;
 }
 
+export function isSameRange(a: DayRange | null, b: DayRange | null): boolean {
+  return a?.firstDay === b?.firstDay && a?.lastDay === b?.lastDay;
+}
+
 export function listDays(range: DayRange): Day[] {
   return createRange(0, countDays(range)).map((index) => shiftDay(range.firstDay, index));
 }

@@ -2,7 +2,7 @@ import { AppError } from './AppError';
 import { allocateProportionally, scaleHalfUp, sumBy } from './arithmetic';
 import { calculateSaleTotals, groupByTaxRate, type TaxedAmount } from './pricing';
 import type { Refund } from './refund';
-import { listEffectiveRefunds, listTaxByRate, type Sale } from './sale';
+import { listEffectiveRefunds, listTaxByRate, type Sale, type SaleLine } from './sale';
 
 /** Units of one sale line, with their value. */
 export type RefundItem = Refund['items'][number];
@@ -119,6 +119,17 @@ export function listReturnedItems(refunds: readonly Refund[]): RefundItem[] {
   return refunds
     .filter(({ groupId }) => !failedGroupIds.has(groupId))
     .flatMap(({ items }) => items);
+}
+
+/** The sale line of each of `items`, with the returned quantity in place of the quantity sold. */
+export function listReturnedLines(
+  sale: Sale,
+  items: readonly RefundItem[],
+): { line: SaleLine; amountMinor: number }[] {
+  return items.flatMap(({ lineId, qty, amountMinor }) => {
+    const line = sale.lines.find(({ id }) => id === lineId);
+    return line ? { line: { ...line, qty }, amountMinor } : [];
+  });
 }
 
 function scaleItem(item: RefundItem, qty: number): RefundItem {

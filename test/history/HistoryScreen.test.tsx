@@ -38,8 +38,29 @@ test('voiding a draft removes it from the list', async () => {
   await shop.addAmount(500);
   await shop.services.cart.saveForLater();
   await openHistory(shop);
-  await pressButton(/Draft/);
+  await pressButton(/Saved/);
   await pressButton('Void');
   await pressButton('Void sale');
   expect(await screen.findByText('No sales yet')).toBeOnTheScreen();
+});
+
+test('a card’s last 4 digits cannot wrap away from their mask', async () => {
+  const shop = await createTestShop();
+  await shop.addAmount(500);
+  await shop.chargeCard({ kind: 'approve', card: { cardBrand: 'visa', last4: '7745' } });
+  shop.services.cart.startNextSale();
+  await shop.clock.advanceBy(0);
+  await openHistory(shop);
+  expect(await screen.findByText(/7745/)).toHaveTextContent('Visa ••••\u00A07745', {
+    normalizer: (text) => text,
+  });
+});
+
+test('a voided sale’s row names the card that was charged', async () => {
+  const shop = await createTestShop();
+  await shop.addAmount(500);
+  await shop.chargeCard({ kind: 'approve', card: { cardBrand: 'visa', last4: '7745' } }, 200);
+  await shop.services.cart.cancelSale();
+  await openHistory(shop);
+  expect(await screen.findByRole('button', { name: /7745/ })).toHaveTextContent(/Voided/);
 });

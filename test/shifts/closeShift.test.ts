@@ -156,6 +156,20 @@ describe('with an unresolved payment', () => {
     ]);
   });
 
+  it('an abandoned payment is no longer listed once its checkout has closed', async () => {
+    const shop = await createTestShop();
+    await shop.addAmount(870);
+    const sale = await shop.chargeCard({ kind: 'drop_network', isHeld: true });
+    await shop.clock.advanceBy(15 * MINUTE_MS);
+    shop.signIn('maya');
+    await shop.services.unresolvedPayments.abandonPayment(sale.id, 'Customer left');
+    shop.setOnline(true);
+    await shop.clock.advanceBy(MINUTE_MS);
+
+    expect(shop.state.activeSales[0]?.payments[0]?.resolution).toBe('provisional');
+    expect((await closeShift(shop)).outstandingItems).toEqual([]);
+  });
+
   it('closing looks the payment up first', async () => {
     const shop = await createTestShop();
     await createUnresolvedPayment(shop, 870);

@@ -18,8 +18,10 @@ describe('the shift printout', () => {
     expect(renderLines(await closeShift(shop, { countedCashMinor: 10250 }))).toEqual(
       expect.arrayContaining([
         '*** Z-REPORT 1 ***',
+        'Joined by Tom Byrne, Aisha Khan',
         'First receipt: 1',
         'Last receipt: 2',
+        'Before discounts: €17.10',
         'Gross (2 sales): €17.10',
         'Refunds (1): −€2.00',
         'Net sales: €15.10',
@@ -31,6 +33,15 @@ describe('the shift printout', () => {
         'Matches the terminal',
       ]),
     );
+  });
+
+  it('adds up the tax of several rates', async () => {
+    const shop = await createTestShop();
+    await shop.addAmount(1210, 21);
+    await shop.addAmount(1100, 10);
+    await shop.takeCash();
+
+    expect(renderLines(await getXReport(shop))).toContain('Total tax: €3.10');
   });
 
   it('accounts for a sale that one shift began and the next finished', async () => {

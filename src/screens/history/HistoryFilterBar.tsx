@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
-import { formatDayRange, shiftDay, type DayRange } from '../../domain/dayRange';
+import { formatDayRange, isSameRange, shiftDay, type DayRange } from '../../domain/dayRange';
 import { isFilterEmpty, type HistoryFilter, type HistoryStatus } from '../../domain/historyFilter';
 import { PAYMENT_METHOD_LABELS, paymentMethodSchema } from '../../domain/payment';
 import type { Day } from '../../domain/timestamp';
 import { useShop, useToday } from '../../state/useShop';
 import { DateRangeSheet } from '../shared/DateRangeSheet';
-import { SALE_STATUS_BADGES } from './saleStatusBadges';
+import { CLOSED_SALE_BADGES } from './saleStatusBadges';
 
 interface HistoryFilterBarProps {
   filter: HistoryFilter;
@@ -26,7 +26,7 @@ interface Option<Value> {
 const STATUS_OPTIONS: Option<HistoryStatus>[] = [
   ...(['paid', 'partially_refunded', 'refunded', 'voided'] as const).map((value) => ({
     value,
-    label: SALE_STATUS_BADGES[value].label,
+    label: CLOSED_SALE_BADGES[value].label,
   })),
   { value: 'open', label: 'Open' },
 ];
@@ -113,9 +113,7 @@ function DateFilter({
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const shortcuts = listDateShortcuts(useToday());
-  const selectedShortcut = shortcuts.find(
-    ({ value }) => value?.firstDay === range?.firstDay && value?.lastDay === range?.lastDay,
-  );
+  const selectedShortcut = shortcuts.find(({ value }) => isSameRange(value, range));
   const selectedLabel = range && (selectedShortcut?.label ?? formatDayRange(range));
   return (
     <>
@@ -131,21 +129,12 @@ function DateFilter({
         range={range}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
-      >
-        <PillRow>
-          {shortcuts.map((shortcut) => (
-            <Pill
-              key={shortcut.label}
-              label={shortcut.label}
-              isSelected={shortcut === selectedShortcut}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(shortcut.value);
-              }}
-            />
-          ))}
-        </PillRow>
-      </DateRangeSheet>
+        shortcuts={shortcuts.map((shortcut) => ({
+          label: shortcut.label,
+          isSelected: shortcut === selectedShortcut,
+          onPress: () => onChange(shortcut.value),
+        }))}
+      />
     </>
   );
 }

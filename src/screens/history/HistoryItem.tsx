@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Gift from 'lucide-react-native/icons/gift';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 
@@ -11,19 +9,21 @@ import { CardRow } from '../../components/CardRow';
 import type { IconComponent } from '../../components/IconComponent';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { formatCard } from '../../domain/card';
+import { formatCardLabel } from '../../domain/card';
 import { formatRelativeDateTime, formatRelativeDay } from '../../domain/dateLabels';
 import type { HistoryRow } from '../../domain/historyRow';
-import { findBlockingPayment, getItemCount, type Sale } from '../../domain/sale';
+import type { Sale } from '../../domain/sale';
 import { getStaffName } from '../../domain/staff';
 import { formatCount, getFirstName } from '../../domain/text';
 import { getTimeOfDay } from '../../domain/timestamp';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
+import { formatLineNames } from '../sell/cartLabels';
+import { getOpenSaleStatus } from '../sell/OpenSalesScreen';
 import { ENTRY_MODE_ICONS } from '../shared/entryModeIcons';
 import type { HistoryListItem } from './historyListItems';
-import { getSaleBadge, SALE_STATUS_BADGES } from './saleStatusBadges';
+import { getRowBadge } from './saleStatusBadges';
 
 export function HistoryItem({ item }: { item: HistoryListItem }): ReactElement {
   const styles = useStyles();
@@ -62,16 +62,15 @@ function OpenSaleRow({ sale }: { sale: Sale }): ReactElement {
   const formatMoney = useFormatMoney();
   const today = useToday();
   const staffName = useStaffFirstName(sale.staffId);
-  const badge = getSaleBadge(sale);
-  const isChecking = findBlockingPayment(sale) !== undefined;
+  const { label, tone, icon } = getOpenSaleStatus(sale);
   return (
     <ListRow
-      icon={isChecking ? RefreshCw : ShoppingBag}
-      iconTone={badge.tone}
-      title={isChecking ? 'Card payment' : formatCount(getItemCount(sale), 'item')}
+      icon={icon}
+      iconTone={tone}
+      title={formatLineNames(sale)}
       subtitle={`${formatRelativeDateTime(sale.createdAt, today)} · ${staffName}`}
       value={formatMoney(sale.totalMinor)}
-      badge={badge}
+      badge={{ label, tone }}
       onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
     />
   );
@@ -86,10 +85,11 @@ function ClosedSaleRow({ row }: { row: HistoryRow }): ReactElement {
   return (
     <ListRow
       {...describeTender(row)}
+      {...(status === 'voided' && { icon: Ban, iconTone: 'neutral' })}
       subtitle={details.filter(Boolean).join(' · ')}
       value={formatMoney(row.totalMinor)}
       valueTone={status === 'voided' ? 'secondary' : 'primary'}
-      badge={status === 'paid' ? undefined : SALE_STATUS_BADGES[status]}
+      badge={getRowBadge(status)}
       onPress={() => navigation.navigate('SaleDetail', { saleId })}
     />
   );
@@ -99,19 +99,18 @@ function useStaffFirstName(staffId: string): string {
   return useShop(({ staff }) => getFirstName(getStaffName(staff, staffId)));
 }
 
-function describeTender({ status, cards, hasCash }: HistoryRow): {
+function describeTender({ cards, hasCash }: HistoryRow): {
   title: string;
   icon: IconComponent;
   iconTone?: Tone;
 } {
-  if (status === 'voided') return { title: 'Cancelled sale', icon: Ban, iconTone: 'neutral' };
   const [card] = cards;
   if (!card) {
     return hasCash
       ? { title: 'Cash', icon: Banknote, iconTone: 'success' }
       : { title: 'No charge', icon: Gift, iconTone: 'neutral' };
   }
-  const cardLabel = cards.length === 1 ? formatCard(card) : formatCount(cards.length, 'card');
+  const cardLabel = cards.length === 1 ? formatCardLabel(card) : formatCount(cards.length, 'card');
   const isSplit = hasCash || cards.length > 1;
   return {
     title: hasCash ? `${cardLabel} + cash` : cardLabel,

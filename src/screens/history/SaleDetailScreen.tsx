@@ -153,8 +153,8 @@ function SaleSummaryCard({ sale, staffName }: { sale: Sale; staffName: string })
 }
 
 function getTitle(sale: Sale): string {
-  if (sale.receiptNo !== null) return `Receipt #${sale.receiptNo}`;
-  return isSaleOpen(sale) ? 'Open sale' : 'Cancelled sale';
+  if (sale.receiptNo !== null) return `Receipt ${sale.receiptNo}`;
+  return isSaleOpen(sale) ? 'Open sale' : 'Voided sale';
 }
 
 const useStyles = createStyles(({ spacing }) => ({

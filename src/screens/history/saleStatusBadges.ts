@@ -1,19 +1,25 @@
 import type { BadgeProps } from '../../components/Badge';
-import { findBlockingPayment, getPaidMinor, type Sale, type SaleStatus } from '../../domain/sale';
+import type { Sale, SaleStatus } from '../../domain/sale';
+import { getOpenSaleStatus } from '../sell/OpenSalesScreen';
 
-export const SALE_STATUS_BADGES: Record<SaleStatus, BadgeProps> = {
-  draft: { label: 'Draft', tone: 'accent' },
-  pending: { label: 'Unpaid', tone: 'accent' },
+type ClosedSaleStatus = Exclude<SaleStatus, 'draft' | 'pending'>;
+
+export const CLOSED_SALE_BADGES: Record<ClosedSaleStatus, BadgeProps> = {
   paid: { label: 'Paid', tone: 'success' },
   partially_refunded: { label: 'Part refunded', tone: 'danger' },
   refunded: { label: 'Refunded', tone: 'danger' },
   voided: { label: 'Voided', tone: 'neutral' },
 };
 
+/** A list marks only the exceptions, so a paid sale has no badge. */
+export function getRowBadge(status: SaleStatus): BadgeProps | undefined {
+  const isException = status !== 'paid' && status !== 'draft' && status !== 'pending';
+  return isException ? CLOSED_SALE_BADGES[status] : undefined;
+}
+
+/** An open sale has the same badge as in Open sales. */
 export function getSaleBadge(sale: Sale): BadgeProps {
-  if (sale.status !== 'pending') return SALE_STATUS_BADGES[sale.status];
-  if (findBlockingPayment(sale)) return { label: 'Checking', tone: 'warning' };
-  return getPaidMinor(sale) > 0
-    ? { label: 'Part paid', tone: 'warning' }
-    : SALE_STATUS_BADGES.pending;
+  if (sale.status !== 'draft' && sale.status !== 'pending') return CLOSED_SALE_BADGES[sale.status];
+  const { label, tone } = getOpenSaleStatus(sale);
+  return { label, tone };
 }

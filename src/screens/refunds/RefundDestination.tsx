@@ -7,11 +7,11 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
 import { SummaryRow } from '../../components/SummaryRow';
-import { formatRelativeDateTime } from '../../domain/dateLabels';
 import { getPaymentRefundableMinor, type PlannedRefund } from '../../domain/refundPlan';
 import type { Sale } from '../../domain/sale';
 import { getStaffName } from '../../domain/staff';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
+import { formatShiftTime } from '../shifts/shiftLabels';
 import { formatDestination } from './refundLabels';
 import type { RefundForm } from './useRefundForm';
 
@@ -91,7 +91,7 @@ function DrawerField({
   const options = openShifts.map(({ id, staffId, openedAt }) => ({
     value: id,
     label: `${getStaffName(staff, staffId)}’s drawer`,
-    subtitle: `Opened: ${formatRelativeDateTime(openedAt, today)}`,
+    subtitle: `Open since ${formatShiftTime(openedAt, today)}`,
   }));
   return (
     <>

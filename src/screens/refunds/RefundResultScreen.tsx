@@ -27,6 +27,7 @@ import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { SaleLoader } from '../history/SaleLoader';
 import { ShareButtons } from '../shared/ShareButtons';
 import { useBackButton } from '../shared/useBackButton';
+import { formatRefundTitle } from './refundLabels';
 import { RefundRow } from './RefundRow';
 
 interface Outcome {
@@ -55,7 +56,7 @@ function RefundResult({
   const staff = useShop((state) => state.staff);
   const refunds = sale.refunds.filter((refund) => refund.groupId === groupId);
   const [firstRefund] = refunds;
-  const title = sale.receiptNo === null ? 'Refund' : `Refund for #${sale.receiptNo}`;
+  const title = formatRefundTitle(sale);
 
   // A cached sale lacks a new refund until its query has run again.
   if (!firstRefund) {

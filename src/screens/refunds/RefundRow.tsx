@@ -6,7 +6,9 @@ import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { formatRelativeDateTime } from '../../domain/dateLabels';
 import type { Refund } from '../../domain/refund';
+import { listReturnedLines } from '../../domain/refundAmounts';
 import type { Sale } from '../../domain/sale';
+import { formatLineLabel } from '../../domain/saleLabels';
 import { getStaffName } from '../../domain/staff';
 import { getFirstName } from '../../domain/text';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
@@ -24,6 +26,9 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
   const formatMoney = useFormatMoney();
   const time = formatRelativeDateTime(refund.createdAt, useToday());
   const staffName = useShop(({ staff }) => getFirstName(getStaffName(staff, refund.staffId)));
+  const returnedItems = listReturnedLines(sale, refund.items).map(({ line }) =>
+    formatLineLabel(line),
+  );
   return (
     <View>
       <ListRow
@@ -36,6 +41,7 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
         onPress={onPress}
       />
       <AppText variant="meta" tone="secondary" style={styles.reason}>
+        {returnedItems.length > 0 && `${returnedItems.join(', ')}\n`}
         Reason: {refund.reason}
       </AppText>
     </View>

@@ -28,6 +28,7 @@ import { SaleLoader } from '../history/SaleLoader';
 import { useBackButton } from '../shared/useBackButton';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { PlanRows, RefundDestination } from './RefundDestination';
+import { formatRefundTitle } from './refundLabels';
 import { RefundReasonField } from './RefundReasonField';
 import { ReturnedItemsCard } from './ReturnedItemsCard';
 import { useRefundForm, type RefundForm, type RefundProposal } from './useRefundForm';
@@ -113,7 +114,7 @@ function RefundEditor({ sale, quote, reloadQuote }: RefundEditorProps): ReactEle
 
   return (
     <Screen
-      title={`Refund for #${sale.receiptNo}`}
+      title={formatRefundTitle(sale)}
       leading={useBackButton()}
       footer={isRefundable && footer}
     >

@@ -49,6 +49,7 @@ export function useRefundForm(sale: Sale, quote: RefundQuote): RefundForm {
     ({ session, openShifts }) =>
       session?.shiftId ?? (openShifts.length === 1 ? (openShifts[0]?.id ?? null) : null),
   );
+  const hasOpenShift = useShop(({ openShifts }) => openShifts.length > 0);
   const [changes, setChanges] = useState<Partial<RefundFormValues>>({});
   const values: RefundFormValues = {
     mode: 'full',
@@ -68,7 +69,7 @@ export function useRefundForm(sale: Sale, quote: RefundQuote): RefundForm {
     firstMethod,
     externalRefunds,
   });
-  const disabledReason = errorMessage ?? findObstacle(plan, quote, values);
+  const disabledReason = errorMessage ?? findObstacle(plan, quote, values, hasOpenShift);
   const request = selection && {
     saleId: sale.id,
     selection,
@@ -107,10 +108,11 @@ function findObstacle(
   plan: readonly PlannedRefund[],
   quote: RefundQuote,
   { shiftId, reason }: RefundFormValues,
+  hasOpenShift: boolean,
 ): string | null {
   if (plan.some(({ payment }) => payment.id in quote.errors))
     return 'The card can’t be refunded at the moment.';
   if (shiftId === null && plan.some(({ payment }) => payment.method === 'cash'))
-    return 'Choose the drawer that pays the cash.';
+    return hasOpenShift ? 'Choose the drawer that pays the cash.' : 'Open a shift first.';
   return reasonSchema.safeParse(reason).error?.issues[0]?.message ?? null;
 }

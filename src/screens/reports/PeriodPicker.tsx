@@ -1,81 +1,76 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
-import { formatDayRange, type DayRange } from '../../domain/dayRange';
-import type { NamedPeriod, ReportPeriod } from '../../domain/reportPeriod';
-import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/ThemeProvider';
+import { getMonthRange, isSameRange, shiftDay } from '../../domain/dayRange';
+import { getPeriodRange, type ReportPeriod } from '../../domain/reportPeriod';
+import type { Day } from '../../domain/timestamp';
+import { useToday } from '../../state/useShop';
 import { DateRangeSheet } from '../shared/DateRangeSheet';
 
 interface PeriodPickerProps {
   period: ReportPeriod;
-  range: DayRange;
-  /** True while the figures on screen still belong to the previous choice. */
-  isUpdating: boolean;
   onChange: (period: ReportPeriod) => void;
 }
 
-const PERIOD_OPTIONS: { value: NamedPeriod; label: string }[] = [
+interface PeriodOption {
+  value: ReportPeriod;
+  label: string;
+}
+
+const CURRENT_PERIODS: PeriodOption[] = [
   { value: 'today', label: 'Today' },
-  { value: 'yesterday', label: 'Yesterday' },
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
 ];
 
-export function PeriodPicker({
-  period,
-  range,
-  isUpdating,
-  onChange,
-}: PeriodPickerProps): ReactElement {
-  const { colors } = useTheme();
-  const styles = useStyles();
+/** Current periods are pills. Past periods and the calendar are in a sheet behind the last pill. */
+export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
+  const today = useToday();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
-  const rangeLabel = formatDayRange(range);
+  const range = getPeriodRange(period, today);
   return (
     <>
       <PillRow>
-        {PERIOD_OPTIONS.map(({ value, label }) => (
+        {CURRENT_PERIODS.map(({ value, label }) => (
           <Pill
-            key={value}
+            key={label}
             label={label}
             isSelected={period === value}
             onPress={() => onChange(value)}
           />
         ))}
-      </PillRow>
-      <View style={styles.rangeRow}>
         <Pill
           icon={CalendarIcon}
-          label={rangeLabel}
-          accessibilityLabel={`Choose dates, ${rangeLabel}`}
-          hasDropdown
-          isSelected={typeof period !== 'string'}
+          isIconOnly
+          label="Choose dates"
+          isSelected={CURRENT_PERIODS.every(({ value }) => value !== period)}
           onPress={() => setIsCalendarVisible(true)}
-          style={styles.rangePill}
         />
-        {isUpdating && <ActivityIndicator aria-label="Updating" color={colors.accent} />}
-      </View>
+      </PillRow>
       <DateRangeSheet
         isVisible={isCalendarVisible}
         range={range}
         onSelect={onChange}
         onClose={() => setIsCalendarVisible(false)}
+        shortcuts={listPastPeriods(today).map(({ value, label }) => ({
+          label,
+          isSelected: isSameRange(getPeriodRange(value, today), range),
+          onPress: () => onChange(value),
+        }))}
       />
     </>
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  rangeRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    marginVertical: (sizes.pill - sizes.touchTarget) / 2,
-  },
-  rangePill: { flexShrink: 1 },
-}));
+function listPastPeriods(today: Day): PeriodOption[] {
+  const getDayBefore = (period: ReportPeriod): Day =>
+    shiftDay(getPeriodRange(period, today).firstDay, -1);
+  return [
+    { value: 'yesterday', label: 'Yesterday' },
+    { value: getPeriodRange('week', getDayBefore('week')), label: 'Last week' },
+    { value: getMonthRange(getDayBefore('month')), label: 'Last month' },
+  ];
+}

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -10,10 +11,12 @@ import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { getErrorMessage } from '../../domain/AppError';
+import { formatDayRange } from '../../domain/dayRange';
 import { hasActivity, type Report } from '../../domain/report';
 import { getPeriodRange, type ReportPeriod } from '../../domain/reportPeriod';
 import { HISTORY_QUERY_PREFIX, useServices } from '../../state/ServicesProvider';
 import { useToday } from '../../state/useShop';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useBackButton } from '../shared/useBackButton';
 import { ExportSheet } from './ExportSheet';
 import { PeriodPicker } from './PeriodPicker';
@@ -21,6 +24,7 @@ import { ReportDetails } from './ReportDetails';
 
 export function ReportsScreen(): ReactElement {
   const { reports } = useServices();
+  const { colors } = useTheme();
   const backButton = useBackButton();
   const [period, setPeriod] = useState<ReportPeriod>('today');
   const [isExportVisible, setIsExportVisible] = useState(false);
@@ -41,20 +45,18 @@ export function ReportsScreen(): ReactElement {
       title="Reports"
       leading={backButton}
       actions={
-        <HeaderAction
-          label="Export CSV"
-          icon={Share}
-          isDisabled={!report || !hasActivity(report.totals)}
-          onPress={() => setIsExportVisible(true)}
-        />
+        <>
+          {isPlaceholderData && <ActivityIndicator aria-label="Updating" color={colors.accent} />}
+          <HeaderAction
+            label="Export CSV"
+            icon={Share}
+            isDisabled={!report || !hasActivity(report.totals)}
+            onPress={() => setIsExportVisible(true)}
+          />
+        </>
       }
     >
-      <PeriodPicker
-        period={period}
-        range={range}
-        isUpdating={isPlaceholderData}
-        onChange={setPeriod}
-      />
+      <PeriodPicker period={period} onChange={setPeriod} />
       {error ? (
         <ErrorState
           title="Couldn’t load this report"
@@ -90,7 +92,7 @@ function ReportBody({ report }: { report: Report | undefined }): ReactElement {
         <EmptyState
           icon={ChartColumn}
           title={report.period === 'today' ? 'No sales yet today' : 'No sales in this period'}
-          text="Figures appear as soon as a sale is paid. Choose another period to see earlier sales."
+          text={`${formatDayRange(report.range)}\nFigures appear as soon as a sale is paid. Choose another period to see other sales.`}
         />
       )}
     </>

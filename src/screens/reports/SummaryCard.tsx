@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Stat } from '../../components/Stat';
 import { StatRow } from '../../components/StatRow';
+import { formatDayRange } from '../../domain/dayRange';
 import { getAverageSaleMinor, type Report } from '../../domain/report';
 import { describeBaseline } from '../../domain/reportLabels';
 import { formatInteger } from '../../domain/text';
@@ -23,7 +24,7 @@ const MAX_ROW_AMOUNT_LENGTH = '€9,999.99'.length;
 export function SummaryCard({ report }: { report: Report }): ReactElement {
   const styles = useStyles();
   const formatMoney = useFormatMoney();
-  const { period, totals, comparison } = report;
+  const { period, range, totals, comparison } = report;
   const gross = formatMoney(totals.sales.amountMinor);
   const isGrid = gross.length > MAX_ROW_AMOUNT_LENGTH;
   const stats = [
@@ -35,7 +36,7 @@ export function SummaryCard({ report }: { report: Report }): ReactElement {
   return (
     <Card>
       <Stat
-        label="Net sales, after refunds"
+        label={`Net sales · ${formatDayRange(range)}`}
         value={formatMoney(getNetMinor(totals))}
         variant="display"
       />

@@ -91,7 +91,7 @@ function OpenSaleRow({ sale, onPress }: { sale: Sale; onPress: () => void }): Re
   );
 }
 
-function getOpenSaleStatus(sale: Sale): { label: string; tone: Tone; icon: IconComponent } {
+export function getOpenSaleStatus(sale: Sale): { label: string; tone: Tone; icon: IconComponent } {
   if (findBlockingPayment(sale)) return { label: 'Checking', tone: 'warning', icon: RefreshCw };
   if (getPaidMinor(sale) > 0) return { label: 'Part paid', tone: 'accent', icon: Split };
   return { label: sale.isCashOnly ? 'Cash only' : 'Saved', tone: 'neutral', icon: CirclePause };

@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Pill } from '../../components/Pill';
+import { PillRow } from '../../components/PillRow';
 import { Sheet } from '../../components/Sheet';
 import { formatDayRange, type DayRange } from '../../domain/dayRange';
 import type { Day } from '../../domain/timestamp';
@@ -17,8 +19,8 @@ interface DateRangePickerProps {
 interface DateRangeSheetProps extends DateRangePickerProps {
   isVisible: boolean;
   onClose: () => void;
-  /** Shown above the calendar, for shortcuts such as "Last 7 days". */
-  children?: ReactNode;
+  /** Pills above the calendar, such as "Last 7 days". Pressing one closes the sheet. */
+  shortcuts: { label: string; isSelected: boolean; onPress: () => void }[];
 }
 
 /** Calls `onSelect` and then `onClose` on Apply. */
@@ -27,11 +29,23 @@ export function DateRangeSheet({
   onClose,
   range,
   onSelect,
-  children,
+  shortcuts,
 }: DateRangeSheetProps): ReactElement {
   return (
     <Sheet isVisible={isVisible} title="Choose dates" onClose={onClose}>
-      {children}
+      <PillRow>
+        {shortcuts.map(({ label, isSelected, onPress }) => (
+          <Pill
+            key={label}
+            label={label}
+            isSelected={isSelected}
+            onPress={() => {
+              onPress();
+              onClose();
+            }}
+          />
+        ))}
+      </PillRow>
       <DateRangePicker
         range={range}
         onSelect={(selectedRange) => {

@@ -35,12 +35,13 @@ export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): Reac
   const [savedMovements, setSavedMovements] = useState<CashMovementInput[]>([]);
   return (
     <ShiftReportLoader shiftId={shiftId} title={TITLE}>
-      {(report) => (
+      {(report, staleNotice) => (
         <CashMovementForm
           // A new key empties the form after each save.
           key={savedMovements.length}
           shiftId={shiftId}
           report={report}
+          staleNotice={staleNotice}
           savedMovement={savedMovements.at(-1)}
           onSaved={(movement) => setSavedMovements([...savedMovements, movement])}
         />
@@ -52,6 +53,7 @@ export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): Reac
 interface CashMovementFormProps {
   shiftId: string;
   report: ShiftReport;
+  staleNotice: ReactElement | null;
   savedMovement: CashMovementInput | undefined;
   onSaved: (movement: CashMovementInput) => void;
 }
@@ -59,6 +61,7 @@ interface CashMovementFormProps {
 function CashMovementForm({
   shiftId,
   report,
+  staleNotice,
   savedMovement,
   onSaved,
 }: CashMovementFormProps): ReactElement {
@@ -97,6 +100,7 @@ function CashMovementForm({
         </>
       }
     >
+      {staleNotice}
       <SegmentedControl
         label="Pay in or out"
         options={DIRECTION_OPTIONS}

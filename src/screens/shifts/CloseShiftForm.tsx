@@ -14,6 +14,7 @@ import { getCashDifferenceLabel } from '../../documents/shiftReportLabels';
 import {
   createCarryOverSection,
   createDrawerSection,
+  createExcludedMoneySection,
   createOutstandingSection,
 } from '../../documents/shiftReportSections';
 import { MAX_SALE_TOTAL_MINOR } from '../../domain/limits';
@@ -37,9 +38,14 @@ import { formatShiftTime, getCashDifferenceBadge } from './shiftLabels';
 interface CloseShiftFormProps {
   shiftId: string;
   report: ShiftReport;
+  staleNotice: ReactElement | null;
 }
 
-export function CloseShiftForm({ shiftId, report }: CloseShiftFormProps): ReactElement {
+export function CloseShiftForm({
+  shiftId,
+  report,
+  staleNotice,
+}: CloseShiftFormProps): ReactElement {
   const { session, shifts } = useServices();
   const backButton = useBackButton();
   const formatMoney = useFormatMoney();
@@ -75,7 +81,7 @@ export function CloseShiftForm({ shiftId, report }: CloseShiftFormProps): ReactE
       <Button
         label="Close shift"
         isLoading={close.isRunning}
-        disabledReason={countedMinor === null ? 'Enter the counted cash' : null}
+        disabledReason={countedMinor === null ? 'Enter the counted cash.' : null}
         onPress={requestClose}
       />
     </>
@@ -83,6 +89,7 @@ export function CloseShiftForm({ shiftId, report }: CloseShiftFormProps): ReactE
 
   return (
     <Screen title="Close shift" leading={backButton} footer={footer}>
+      {staleNotice}
       <ShiftOverview report={report} />
       <ReportSectionCard section={createOutstandingSection(report)} />
       <ReportSectionCard section={createDrawerSection(report)} />
@@ -108,6 +115,7 @@ export function CloseShiftForm({ shiftId, report }: CloseShiftFormProps): ReactE
         )}
       </Card>
       <CardCheck shiftId={shiftId} report={report} />
+      <ReportSectionCard section={createExcludedMoneySection(report)} />
       <ReportSectionCard section={createCarryOverSection(report)} />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -21,11 +21,11 @@ export function CloseShiftScreen({ route }: ScreenProps<'CloseShift'>): ReactEle
   const { shiftId } = route.params;
   return (
     <ShiftReportLoader shiftId={shiftId} title="Close shift">
-      {(report) =>
+      {(report, staleNotice) =>
         report.closing ? (
           <ClosedShift report={report} />
         ) : (
-          <CloseShiftForm shiftId={shiftId} report={report} />
+          <CloseShiftForm shiftId={shiftId} report={report} staleNotice={staleNotice} />
         )
       }
     </ShiftReportLoader>

@@ -52,8 +52,11 @@ function SummaryCard({ report }: { report: ShiftReport }): ReactElement {
       />
       <StatRow>
         <Stat label="Sales" value={formatInteger(totals.sales.count)} />
-        <Stat label="Card" value={formatMoney(getClosingFigures(report).cardMinor, currency)} />
-        <Stat label="Cash" value={formatMoney(drawer.takenMinor, currency)} />
+        <Stat
+          label="Card taken"
+          value={formatMoney(getClosingFigures(report).cardMinor, currency)}
+        />
+        <Stat label="Cash taken" value={formatMoney(drawer.takenMinor, currency)} />
       </StatRow>
       {closing && (
         <>

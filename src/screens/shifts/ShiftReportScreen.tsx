@@ -15,7 +15,7 @@ export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftRepor
   const backButton = useBackButton();
   return (
     <ShiftReportLoader shiftId={shiftId} title="Shift report">
-      {(report) => (
+      {(report, staleNotice) => (
         <Screen
           title={getShiftReportTitle(report)}
           leading={backButton}
@@ -29,6 +29,7 @@ export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftRepor
           }
           footer={<ShareButtons createPrintout={() => createShiftReportPrintout(report)} />}
         >
+          {staleNotice}
           <ShiftReportBody report={report} />
         </Screen>
       )}

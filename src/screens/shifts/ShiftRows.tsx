@@ -32,9 +32,9 @@ export function OpenShiftRow({
       icon={Clock}
       iconTone="success"
       title={`${name}’s shift`}
-      subtitle={`X-report · since ${formatShiftTime(shift.openedAt, today)}`}
+      subtitle={`Since ${formatShiftTime(shift.openedAt, today)}`}
       value={report && formatMoney(getNetMinor(report.totals))}
-      badge={{ label: 'Open', tone: 'success' }}
+      badge={{ label: 'X-report', tone: 'success' }}
       onPress={onPress}
     />
   );

@@ -84,7 +84,7 @@ function ListHeader({ hasClosedShifts }: { hasClosedShifts: boolean }): ReactEle
     <View style={styles.header}>
       {openShifts.length > 0 && (
         <View style={styles.openShifts}>
-          <SectionHeader title="Open now" />
+          <SectionHeader title="Open now" trailingText="Net sales so far" />
           <Card isDivided>
             {openShifts.map((shift) => (
               <OpenShiftRow
