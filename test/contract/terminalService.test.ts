@@ -248,6 +248,16 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.listCheckouts(query))).toEqual([]);
   });
 
+  it('lists the refunds of a payment', async () => {
+    const { providerPaymentRef } = await takePayment();
+    const request = createRefundRequest(providerPaymentRef);
+    const refund = getValue(await service.refundPayment(request));
+
+    expect(getValue(await service.listPaymentRefunds(providerPaymentRef))).toMatchObject([
+      { ...refund, amountMinor: request.amountMinor },
+    ]);
+  });
+
   it.each(['completed', 'failed'])('moves a refund from pending to %s', async (expectedStatus) => {
     const request = createRefundRequest((await takePayment()).providerPaymentRef);
     if (expectedStatus === 'failed') driver.failNextRefund();

@@ -74,6 +74,9 @@ export class PaymentTracker {
   attend(paymentId: string): () => void {
     this.attendedPaymentId = paymentId;
     this.lookupStore.setState(NO_LOOKUP);
+    // The next background poll can be many seconds away.
+    const payment = this.findTrackablePayment(paymentId);
+    if (payment?.checkoutRef) void this.lookUp(payment);
     return () => {
       if (this.attendedPaymentId === paymentId) this.attendedPaymentId = null;
     };

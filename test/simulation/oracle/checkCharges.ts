@@ -111,7 +111,7 @@ function isSupersessionAllowed(
     .filter((timeMs) => timeMs >= sentAtMs && timeMs <= endMs);
   return (
     timesMs.length >= MIN_EMPTY_SEARCH_COUNT &&
-    timesMs.at(-1)! - timesMs[0]! >= MIN_EMPTY_SEARCH_SPAN_MS
+    Math.max(...timesMs) - Math.min(...timesMs) >= MIN_EMPTY_SEARCH_SPAN_MS
   );
 }
 

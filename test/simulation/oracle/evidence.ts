@@ -10,7 +10,7 @@ export class Observations {
   /** Each atomic write that took effect, as raw JSON by key. */
   readonly writes: { atMs: number; entries: Record<string, string> }[] = [];
   readonly createRequests: CreateRequest[] = [];
-  /** When the provider answered the first page of each checkout search. */
+  /** When the provider answered the first page of each search that the app received. */
   readonly searches: { deviceId: string; atMs: number }[] = [];
   /** When the app first received a closure that the provider does not guarantee, by checkout id. */
   readonly closureReportTimesMs = new Map<string, number>();
