@@ -10,12 +10,10 @@ export interface ProductTally {
   amountMinor: number;
 }
 
-/** Keyed by product id. Custom amounts share one key. */
-export type ProductTotals = Record<string, ProductTally>;
-
 export const CUSTOM_AMOUNT_NAME = 'Custom amount';
 const CUSTOM_AMOUNT_KEY = 'custom';
 
+/** The key is the product's id. Custom amounts share one key. */
 export function listProductTallies(sale: Sale): [productKey: string, tally: ProductTally][] {
   const { lineTotals } = calculateSaleTotals(sale.lines, sale.discountMinor);
   return sale.lines.map(({ productId, name, qty }, index) => [
@@ -29,17 +27,7 @@ export function listProductTallies(sale: Sale): [productKey: string, tally: Prod
   ]);
 }
 
-/** Adds `addend` to `target` in place. */
-export function addProductTally(
-  target: ProductTotals,
-  productKey: string,
-  addend: ProductTally,
-): void {
-  const tally = (target[productKey] ??= { ...addend, qty: 0, amountMinor: 0 });
-  tally.qty += addend.qty;
-  tally.amountMinor += addend.amountMinor;
-  if (addend.sequenceNo > tally.sequenceNo) {
-    tally.name = addend.name;
-    tally.sequenceNo = addend.sequenceNo;
-  }
+export function combineProductTallies(a: ProductTally, b: ProductTally): ProductTally {
+  const { name, sequenceNo } = b.sequenceNo > a.sequenceNo ? b : a;
+  return { name, sequenceNo, qty: a.qty + b.qty, amountMinor: a.amountMinor + b.amountMinor };
 }

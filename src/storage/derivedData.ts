@@ -1,7 +1,7 @@
 import { getEntryTotals } from '../domain/entryTotals';
 import { createHistoryRow, type HistoryRow } from '../domain/historyRow';
 import { listLedgerEntries, type LedgerEntry } from '../domain/ledger';
-import { addProductTally, listProductTallies, type ProductTotals } from '../domain/productTotals';
+import { listProductTallies } from '../domain/productTotals';
 import type { Sale } from '../domain/sale';
 import { getDay, getMonth, getTimeOfDay } from '../domain/timestamp';
 import { addTotals, createEmptyTotals, getNetMinor, type Totals } from '../domain/totals';
@@ -15,11 +15,9 @@ import {
   getMonthKey,
   getProductTotalsKey,
 } from './keys';
+import { addToShard, getShardIndex, type ProductShard } from './productShard';
 
 export const HISTORY_PAGE_SIZE = 200;
-
-/** Keeps a period's product totals under the size limit of one value when every product sells. */
-export const PRODUCT_SHARD_COUNT = 32;
 
 /** Indexed by `sequenceNo` modulo the page size. Null stands for a sale that is unreadable. */
 export type HistoryPage = (HistoryRow | null)[];
@@ -117,10 +115,10 @@ function listProductUpdates({ sale, at }: LedgerEntry): Update[] {
   return listProductTallies(sale).flatMap(([productKey, tally]) => {
     const shardIndex = getShardIndex(productKey);
     return [getDay(at), getMonth(at)].map((period) =>
-      createUpdate<ProductTotals>(
+      createUpdate<ProductShard>(
         getProductTotalsKey(period, shardIndex),
         () => ({}),
-        (totals) => addProductTally(totals, productKey, tally),
+        (shard) => addToShard(shard, productKey, tally),
       ),
     );
   });
@@ -141,10 +139,4 @@ function createEmptyDayRecord(): DayRecord {
 function insertSorted(values: number[], value: number): void {
   const index = values.findLastIndex((other) => other <= value);
   if (values[index] !== value) values.splice(index + 1, 0, value);
-}
-
-function getShardIndex(productKey: string): number {
-  let sum = 0;
-  for (let index = 0; index < productKey.length; index += 1) sum += productKey.charCodeAt(index);
-  return sum % PRODUCT_SHARD_COUNT;
 }

@@ -4,7 +4,7 @@ import type { Day } from '../domain/timestamp';
 export const STORAGE_VERSION = 1;
 
 /** Raise it when the format of derived data changes. That data is rebuilt, never migrated. */
-export const DERIVED_DATA_VERSION = 2;
+export const DERIVED_DATA_VERSION = 3;
 
 export const BUSINESS_KEY = 'business';
 export const MANIFEST_KEY = 'manifest';

@@ -1,13 +1,14 @@
 import { sumBy } from '../domain/arithmetic';
 import { createRange } from '../domain/collections';
 import { listDays, splitByMonth, splitIntoMonthsAndDays, type DayRange } from '../domain/dayRange';
-import { addProductTally, type ProductTotals } from '../domain/productTotals';
+import type { ProductTally } from '../domain/productTotals';
 import type { Baseline } from '../domain/reportPeriod';
 import { getMonth, type Day } from '../domain/timestamp';
 import { getNetMinor, sumTotals, type Totals } from '../domain/totals';
-import { PRODUCT_SHARD_COUNT, type DayRecord } from './derivedData';
+import type { DayRecord } from './derivedData';
 import type { JsonStore } from './JsonStore';
 import { getDayKey, getMonthKey, getProductTotalsKey, getSaleKey } from './keys';
+import { PRODUCT_SHARD_COUNT, sumShards, type ProductShard } from './productShard';
 
 /** Returns the days of `range` that have a ledger entry, in ascending order. */
 export async function readDayRecords(
@@ -73,14 +74,10 @@ export async function readProductShard(
   jsonStore: JsonStore,
   periods: readonly string[],
   shardIndex: number,
-): Promise<ProductTotals> {
+): Promise<ProductTally[]> {
   const keys = periods.map((period) => getProductTotalsKey(period, shardIndex));
-  const sum: ProductTotals = {};
-  for (const totals of await jsonStore.readDerived<ProductTotals>(keys)) {
-    for (const [productKey, tally] of Object.entries(totals ?? {}))
-      addProductTally(sum, productKey, tally);
-  }
-  return sum;
+  const shards = await jsonStore.readDerived<ProductShard>(keys);
+  return sumShards(shards.filter((shard) => shard !== null));
 }
 
 export function includesSaleKey(keys: readonly string[]): boolean {

@@ -52,10 +52,10 @@ export class ReportService {
     const periods = await database.read((jsonStore) => readSalePeriods(jsonStore, range));
     let topProducts: ProductTally[] = [];
     for (const shardIndex of PRODUCT_SHARD_INDEXES) {
-      const shard = await database.read((jsonStore) =>
+      const tallies = await database.read((jsonStore) =>
         readProductShard(jsonStore, periods, shardIndex),
       );
-      topProducts = [...topProducts, ...Object.values(shard)]
+      topProducts = [...topProducts, ...tallies]
         .sort((a, b) => b.amountMinor - a.amountMinor || b.qty - a.qty)
         .slice(0, TOP_PRODUCT_COUNT);
     }
