@@ -1,20 +1,11 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { findDevelopmentSources } from './findDevelopmentSources';
+import { listBundles } from './listBundles';
 
-interface ExportMetadata {
-  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
-}
-
-function readJson<Value>(filePath: string): Value {
-  return JSON.parse(readFileSync(filePath, 'utf8')) as Value;
-}
-
-const { fileMetadata } = readJson<ExportMetadata>('dist/metadata.json');
-
-for (const platform of ['ios', 'android'] as const) {
-  const bundlePath = `dist/${fileMetadata[platform].bundle}`;
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
+for (const { platform, bundlePath } of listBundles()) {
+  const sourceMap = readFileSync(`${bundlePath}.map`, 'utf8');
+  const { sources } = JSON.parse(sourceMap) as { sources: string[] };
   const developmentSources = findDevelopmentSources(sources);
   if (developmentSources.length > 0) {
     console.error(`The ${platform} bundle contains development code:`, developmentSources);
