@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
+import { signIn } from './support/signIn';
 
 test('the simulated terminal keeps its state across a reload', async ({
   page,
@@ -30,4 +31,14 @@ test('the open panel has no serious accessibility finding', async ({ page, openA
   await page.getByRole('button', { name: 'Simulator' }).click();
 
   await expectAccessible(page);
+});
+
+test('tiles keep their width beside the side panel', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await openApp({ saleCount: 0, isPanelVisible: true });
+
+  await signIn(page);
+
+  const tile = page.getByRole('button', { name: 'Espresso, €2.20' });
+  await expect.poll(async () => (await tile.boundingBox())?.width).toBeGreaterThan(150);
 });

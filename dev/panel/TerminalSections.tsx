@@ -43,16 +43,6 @@ export function TerminalSections({ simulator }: { simulator: Simulator }): React
           />
         ))}
       </PanelSection>
-      <PanelSection title="Next refund">
-        {REFUND_OUTCOMES.map(([label, outcome]) => (
-          <PanelButton
-            key={label}
-            label={label}
-            isSelected={outcome === nextRefundOutcome}
-            onPress={() => terminal.configure({ nextRefundOutcome: outcome })}
-          />
-        ))}
-      </PanelSection>
       <PanelSection title="Right now">
         <PanelButton
           label={isNetworkAvailable ? 'Cut the network' : 'Restore the network'}
@@ -66,6 +56,16 @@ export function TerminalSections({ simulator }: { simulator: Simulator }): React
         {isAccountLinked && (
           <PanelButton label="Revoke the account" onPress={() => terminal.revokeAccount()} />
         )}
+      </PanelSection>
+      <PanelSection title="Next refund">
+        {REFUND_OUTCOMES.map(([label, outcome]) => (
+          <PanelButton
+            key={label}
+            label={label}
+            isSelected={outcome === nextRefundOutcome}
+            onPress={() => terminal.configure({ nextRefundOutcome: outcome })}
+          />
+        ))}
       </PanelSection>
     </>
   );

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { UNREACHABLE } from '../../dev/terminal/fakeResults';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import { chargeCard, clickButton, expectHeading } from '../support/paymentSteps';
@@ -14,6 +15,14 @@ async function addProducts(page: Page): Promise<void> {
 
 function advanceClock(page: Page, durationMs: number): Promise<void> {
   return page.evaluate((ms) => tillwayDev.advanceClock(ms), durationMs);
+}
+
+async function releaseAndResumeSale(page: Page): Promise<void> {
+  await clickButton(page, 'Serve next customer');
+  await clickButton(page, 'It’s clear');
+  await clickButton(page, /^1 open sale/);
+  await clickButton(page, /^Flat white, Almond croissant/);
+  await expectHeading(page, 'Checking with terminal…');
 }
 
 test('card payment', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
@@ -210,4 +219,61 @@ test('unlinked account as a cashier', async ({ page, openApp, captureScreen }) =
   await clickButton(page, /^Charge/);
   await expectHeading(page, 'Terminal account unlinked');
   await captureScreen('payment-unlinked-cashier');
+});
+
+test('relinked, interrupted and undelivered payments', async ({
+  page,
+  openApp,
+  reloadApp,
+  captureScreen,
+}) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+
+  await page.evaluate(() => tillwayDev.terminal.revokeAccount());
+  await clickButton(page, /^Charge/);
+  await clickButton(page, 'Relink account');
+  await expectHeading(page, 'Link account');
+  await clickButton(page, 'Relink account');
+  await expectHeading(page, 'Ready for cards again');
+  await captureScreen('payment-relinked');
+
+  await chargeCard(page, { kind: 'drop_network', isHeld: true }, 'Retry');
+  await releaseAndResumeSale(page);
+  await reloadApp();
+  await signIn(page);
+  await page.evaluate(() => tillwayDev.setOnline(true));
+  await expectHeading(page, 'Cancelled');
+  await captureScreen('payment-cancelled-after-restart');
+
+  await page.evaluate((result) => {
+    tillwayDev.terminal.createCheckout = async () => result;
+  }, UNREACHABLE);
+  await clickButton(page, 'Retry');
+  await releaseAndResumeSale(page);
+  for (let searchIndex = 0; searchIndex < 3; searchIndex += 1) {
+    await expect(page.getByText(/We keep checking|Not reached/)).toBeVisible();
+    await advanceClock(page, 11_000);
+  }
+  await expectHeading(page, 'It never reached the terminal');
+  await captureScreen('payment-not-delivered');
+});
+
+test('slow bank', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await addProducts(page);
+
+  await page.evaluate(() => {
+    tillwayDev.terminal.getCheckout = async (ref) => ({
+      ok: true,
+      value: { ref, status: 'processing' },
+    });
+  });
+  await clickButton(page, /^Charge/);
+  await expectHeading(page, 'Processing');
+  await advanceClock(page, 31_000);
+  await expectHeading(page, 'Still processing');
+  await captureScreen('payment-still-processing');
 });

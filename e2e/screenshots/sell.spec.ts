@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { openCatalogue } from '../support/openCatalogue';
 import { pressDigits, signIn } from '../support/signIn';
 import { VIEWPORTS } from '../support/viewports';
 
@@ -106,6 +107,20 @@ test('empty catalogue', async ({ page, openApp, captureScreen, captureScreenVari
   await signIn(page, 'tom');
   await pressDigits(page, '450');
   await captureScreen('sell-empty-catalogue-cashier');
+});
+
+test('a long name on a tile', async ({ page, openApp, captureScreenVariants }) => {
+  await openApp({ saleCount: 0, productCount: 3 });
+  await signIn(page);
+  await openCatalogue(page);
+  await pressButton(page, /^Espresso/);
+  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await pressButton(page, 'Save product');
+  await expect(page.getByRole('heading', { name: 'Catalogue' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await addProducts(page, LONG_NAME);
+  await captureScreenVariants('sell-long-name');
 });
 
 test('open sales', async ({ page, openApp, captureScreen, captureScreenVariants }) => {

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -16,6 +16,7 @@ interface SearchFieldProps {
   onFocus?: () => void;
   inputMode?: 'search' | 'numeric';
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, onSubmit, ...inputProps }: SearchFieldProps): ReactElement {

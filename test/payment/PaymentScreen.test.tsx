@@ -40,6 +40,14 @@ describe('while a payment is in progress', () => {
     expect(shop.platform.wakeLock.heldCount).toBe(0);
   });
 
+  it('does not present a failed lookup as a check', async () => {
+    const shop = await renderCart();
+
+    await pressCharge(shop, { kind: 'drop_network', isHeld: true });
+
+    expect(screen.getByText(/last tried/)).toBeOnTheScreen();
+  });
+
   it('returns to the payment after a restart', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'hold' });
@@ -116,6 +124,22 @@ describe('after a decline', () => {
 
     expect(shop.terminal.listCharges()).toMatchObject([{ terminalId: 'sample-device-2' }]);
   });
+
+  it('does not charge the chosen terminal when the cancellation is confirmed late', async () => {
+    const shop = await renderCart();
+    await pressCharge(shop, DECLINE);
+    await pressButton('Change terminal');
+    shop.terminal.setNetworkAvailable(false);
+    await selectOption(shop, /Terrace/);
+    expect(getHeading('Checking with terminal…')).toBeOnTheScreen();
+
+    shop.terminal.setNetworkAvailable(true);
+    await pressButton('Check now');
+    await advanceTime(shop, CARD_PAYMENT_DURATION_MS);
+
+    expect(getHeading('Declined')).toBeOnTheScreen();
+    expect(shop.terminal.listCharges()).toEqual([]);
+  });
 });
 
 describe('after the checkout has closed', () => {
@@ -126,6 +150,17 @@ describe('after the checkout has closed', () => {
     await pressButton('Retry');
 
     expect(new Set(shop.terminal.getReceivedIdempotencyKeys()).size).toBe(2);
+  });
+
+  it('shows no error when Retry finds that the card was approved', async () => {
+    const shop = await renderCart();
+    await pressCharge(shop, { kind: 'buyer_cancels' });
+    shop.terminal.completeCheckout();
+
+    await pressButton('Retry');
+
+    expect(getHeading('Approved')).toBeOnTheScreen();
+    expect(screen.queryByText('This sale is already paid.')).toBeNull();
   });
 
   it('offers another terminal when the first is busy', async () => {
@@ -176,6 +211,17 @@ describe('exits from an unresolved payment', () => {
   it('withdraws the cash confirmation when the card is approved', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'drop_network' });
+    await pressButton('Take cash instead');
+
+    shop.terminal.setNetworkAvailable(true);
+    await advanceTime(shop, 30_000);
+
+    expect(screen.queryByRole('button', { name: 'No approval shown' })).toBeNull();
+  });
+
+  it('withdraws the cash confirmation when the checkout is found open', async () => {
+    const shop = await renderCart();
+    await pressCharge(shop, { kind: 'drop_network', isHeld: true });
     await pressButton('Take cash instead');
 
     shop.terminal.setNetworkAvailable(true);

@@ -38,7 +38,7 @@ function getView(
     payment,
     currency: 'EUR',
     nowMs: Date.parse(CREATED_AT) + elapsedMs,
-    isAccountLinked: true,
+    linkedAt: CREATED_AT,
     isManager: true,
     hasWriteFailure: false,
     hasOtherTerminal: true,
@@ -118,7 +118,7 @@ it('states the remainder after a partial approval', () => {
 });
 
 it('tells a cashier to ask a manager when the account is unlinked', () => {
-  const view = getView({ status: 'unknown' }, 0, { isAccountLinked: false, isManager: false });
+  const view = getView({ status: 'unknown' }, 0, { linkedAt: null, isManager: false });
   expect(view.text).toContain('Ask a manager');
   expect(view.actions.primary).toBe('switchUser');
 });
@@ -128,7 +128,7 @@ it('does not show a stale status after a failed write', () => {
 });
 
 it('shows an approval even when the account is unlinked', () => {
-  expect(getView(APPROVED, 0, { isAccountLinked: false }).stage).toBe('approved');
+  expect(getView(APPROVED, 0, { linkedAt: null }).stage).toBe('approved');
 });
 
 it('displays an earlier payment that blocks the sale in preference to the latest', () => {

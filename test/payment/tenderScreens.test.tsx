@@ -71,6 +71,19 @@ describe('Split', () => {
     });
   });
 
+  it('sends no second charge when Retry finds that the part was paid', async () => {
+    const shop = await renderCart();
+    await takeCash('100');
+    await selectOption(shop, 'Half');
+    await pressCharge(shop, { kind: 'buyer_cancels' });
+    shop.terminal.completeCheckout();
+
+    await pressButton('Retry');
+
+    expect(getHeading('Approved')).toBeOnTheScreen();
+    expect(shop.terminal.getReceivedIdempotencyKeys()).toHaveLength(1);
+  });
+
   it('shows the change from a cash part', async () => {
     const shop = await renderCart();
     await takeCash('100');

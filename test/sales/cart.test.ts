@@ -43,9 +43,9 @@ describe('editing', () => {
 
   test('a line discount shrinks to its base when the quantity falls', async () => {
     await Promise.all([addEspresso(), addEspresso()]);
-    await shop.services.cart.setLineDiscount(getFirstLineId(), {
-      kind: 'amount',
-      amountMinor: 300,
+    await shop.services.cart.updateLine(getFirstLineId(), {
+      ...shop.cart.lines[0]!,
+      discount: { kind: 'amount', amountMinor: 300 },
     });
 
     await shop.services.cart.setLineQuantity(getFirstLineId(), 1);

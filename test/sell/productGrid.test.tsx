@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { readStoredState } from '../payment/paymentScreenSupport';
 import { pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
 import { chooseOption, queryButton, scanCode, updateProduct } from './sellSupport';
@@ -92,4 +93,14 @@ it('lets a cashier sell an amount when the catalogue is empty', async () => {
 
   expect(queryButton('Charge €4.50')).toBeEnabled();
   expect(queryButton('Add your first product')).toBeNull();
+});
+
+it('applies the chosen tax rate to an amount when the catalogue is empty', async () => {
+  const shop = await createTestShop({ productCount: 0 });
+  await renderSignedIn(shop, 'tom');
+  await pressDigits('450');
+  await chooseOption('No tax');
+  await pressButton('Add to sale');
+
+  expect((await readStoredState(shop)).cart?.lines).toMatchObject([{ taxRatePct: 0 }]);
 });

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useCurrency } from '../../state/useShop';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { useBackButton } from '../shared/useBackButton';
 import { AmountShortcuts, type AmountShortcut } from './AmountShortcuts';
 import { LateApprovalNotice } from './LateApprovalNotice';
@@ -58,6 +59,7 @@ export function CashScreen({ route }: ScreenProps<'Cash'>): ReactElement | null 
             isLoading={payment.isRunning}
             onPress={() => payment.run()}
           />
+          <DoubleTapGuard />
         </>
       }
     >

@@ -54,11 +54,14 @@ export function PaymentDetailCard({ payment, stage }: PaymentDetailCardProps): R
 }
 
 function LookupRow({ terminal }: { terminal: Terminal | undefined }): ReactElement {
-  const { checkedAtMonotonicMs } = useStore(useServices().lookups.paymentTracker.lookupStore);
+  const { checkedAtMonotonicMs, error } = useStore(
+    useServices().lookups.paymentTracker.lookupStore,
+  );
   const isOnline = useShop((state) => state.isOnline);
   const { monotonicMs } = useTicker();
   const lastCheck =
-    checkedAtMonotonicMs !== null && formatLastCheck(monotonicMs - checkedAtMonotonicMs);
+    checkedAtMonotonicMs !== null &&
+    `last ${error ? 'tried' : 'checked'} ${formatElapsedTime(monotonicMs - checkedAtMonotonicMs)}`;
 
   return (
     <ListRow
@@ -70,7 +73,7 @@ function LookupRow({ terminal }: { terminal: Terminal | undefined }): ReactEleme
   );
 }
 
-function formatLastCheck(elapsedMs: number): string {
+function formatElapsedTime(elapsedMs: number): string {
   const secondCount = Math.floor(elapsedMs / SECOND_MS);
-  return secondCount < 1 ? 'last checked just now' : `last checked ${secondCount}\u00A0s\u00A0ago`;
+  return secondCount < 1 ? 'just now' : `${secondCount}\u00A0s\u00A0ago`;
 }

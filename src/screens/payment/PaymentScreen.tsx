@@ -8,19 +8,23 @@ import { listPairedTerminals } from '../../domain/terminal';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
 import { useTicker } from '../../state/useTicker';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { TerminalSheet } from '../shared/TerminalSheet';
 import { ServeNextCustomerDialog, TakeCashDialog } from './ExitDialogs';
 import { PaymentActionBar } from './PaymentActionBar';
 import { PaymentDetailCard } from './PaymentDetailCard';
 import { findDisplayedPayment } from './paymentStage';
 import { PaymentStatus } from './PaymentStatus';
-import { getPaymentView, type PaymentAction, type PaymentView } from './paymentView';
+import {
+  getPaymentView,
+  isActionOffered,
+  type PaymentAction,
+  type PaymentView,
+} from './paymentView';
 import { TenderError } from './TenderError';
 import { usePaymentCommands } from './usePaymentCommands';
 import { usePaymentEffects } from './usePaymentEffects';
 import { useTillNavigation } from './useTillNavigation';
-
-type OverlayName = 'terminals' | 'serveNextCustomer' | 'takeCash';
 
 export function PaymentScreen(): ReactElement | null {
   const till = useTillNavigation();
@@ -46,12 +50,13 @@ function CardPayment({ sale, payment }: { sale: Sale; payment: Payment }): React
   const till = useTillNavigation();
   const { session } = useServices();
   const view = usePaymentView(sale, payment);
-  const isUnresolved = payment.resolution === 'unresolved';
   // Effects run in order, so this guard is released before a follow-up command navigates.
-  usePreventRemove(isUnresolved, () => undefined);
-  const commands = usePaymentCommands(sale, payment);
-  const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
-  const closeOverlay = (): void => setOverlayName(null);
+  usePreventRemove(payment.resolution === 'unresolved', () => undefined);
+  const commands = usePaymentCommands(sale, payment, view);
+  // The action whose sheet or dialog is open. It closes when the payment no longer allows it.
+  const [overlayAction, setOverlayAction] = useState<PaymentAction | null>(null);
+  const closeOverlay = (): void => setOverlayAction(null);
+  if (overlayAction && !isActionOffered(view, overlayAction)) closeOverlay();
 
   const handlers: Record<PaymentAction, () => void> = {
     cancel: () => commands.closeCheckout({ kind: 'sale' }),
@@ -59,10 +64,10 @@ function CardPayment({ sale, payment }: { sale: Sale; payment: Payment }): React
     cash: () => commands.closeCheckout({ kind: 'cash' }),
     retry: commands.retry,
     checkNow: commands.checkNow,
-    changeTerminal: () => setOverlayName('terminals'),
-    takeCashInstead: () => setOverlayName('takeCash'),
-    serveNextCustomer: () => setOverlayName('serveNextCustomer'),
-    relink: () => navigation.navigate('Account'),
+    changeTerminal: () => setOverlayAction('changeTerminal'),
+    takeCashInstead: () => setOverlayAction('takeCashInstead'),
+    serveNextCustomer: () => setOverlayAction('serveNextCustomer'),
+    relink: () => navigation.navigate('LinkAccount'),
     switchUser: () => session.lock(),
     continue: () => till.showSale(sale),
   };
@@ -80,24 +85,25 @@ function CardPayment({ sale, payment }: { sale: Sale; payment: Payment }): React
             isChecking={commands.isChecking}
             isDisabled={commands.isBusy}
           />
+          <DoubleTapGuard key={view.actions.primary} />
         </>
       }
     >
       <PaymentStatus sale={sale} payment={payment} view={view} />
       <PaymentDetailCard payment={payment} stage={view.stage} />
       <TerminalSheet
-        isVisible={overlayName === 'terminals' && payment.status !== 'approved'}
+        isVisible={overlayAction === 'changeTerminal'}
         selectedTerminalId={payment.terminalId}
         onSelect={(terminalId) => commands.closeCheckout({ kind: 'card', terminalId })}
         onClose={closeOverlay}
       />
       <ServeNextCustomerDialog
-        isVisible={overlayName === 'serveNextCustomer' && isUnresolved}
+        isVisible={overlayAction === 'serveNextCustomer'}
         onClose={closeOverlay}
       />
       <TakeCashDialog
         sale={sale}
-        isVisible={overlayName === 'takeCash' && isUnresolved}
+        isVisible={overlayAction === 'takeCashInstead'}
         onClose={closeOverlay}
       />
     </Screen>
@@ -112,7 +118,7 @@ function usePaymentView(sale: Sale, payment: Payment): PaymentView {
     payment,
     currency,
     nowMs: useTicker().epochMs,
-    isAccountLinked: linkedAt !== null,
+    linkedAt,
     isManager: useIsManager(),
     hasWriteFailure: useShop((state) => state.hasWriteFailure),
     hasOtherTerminal: listPairedTerminals(terminals).some(({ id }) => id !== payment.terminalId),

@@ -24,6 +24,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { useSale } from '../../state/useSale';
 import { useBusiness, useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { PaymentRow } from '../shared/PaymentRow';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
 import { ShareButtons } from '../shared/ShareButtons';
@@ -45,7 +46,12 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
     [navigation, cart],
   );
 
-  const newSaleButton = <Button label="New sale" onPress={till.showSell} />;
+  const newSaleButton = (
+    <>
+      <Button label="New sale" onPress={till.showSell} />
+      <DoubleTapGuard />
+    </>
+  );
   if (!sale) {
     return (
       <Screen footer={newSaleButton}>

@@ -20,6 +20,7 @@ import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useCurrency, useFormatMoney, useShop } from '../../state/useShop';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { PaymentRow } from '../shared/PaymentRow';
 import { TerminalSheet } from '../shared/TerminalSheet';
 import { useBackButton } from '../shared/useBackButton';
@@ -161,6 +162,7 @@ function SplitActions({
         onSelect={charge.run}
         onClose={charge.clearError}
       />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { isPaymentBlocking, type Payment } from '../../domain/payment';
 import { isSaleOpen, type Sale } from '../../domain/sale';
-import { getAgeMs, SECOND_MS } from '../../domain/timestamp';
+import { getAgeMs, SECOND_MS, type Timestamp } from '../../domain/timestamp';
 
 const TERMINAL_RESPONSE_TIMEOUT_MS = 15 * SECOND_MS;
 const CANCEL_TIMEOUT_MS = 15 * SECOND_MS;
@@ -26,14 +26,16 @@ type ClosedStage =
   | 'expired'
   | 'not_delivered'
   | 'rejected'
-  | 'unlinked';
+  | 'unlinked'
+  | 'relinked';
 
 /** A situation that the cashier must distinguish. It is finer than `Payment.status`. */
 export type PaymentStage = UnresolvedStage | ApprovedStage | ClosedStage;
 
 export interface StageConditions {
   nowMs: number;
-  isAccountLinked: boolean;
+  /** Null while the account is unlinked. */
+  linkedAt: Timestamp | null;
   hasWriteFailure: boolean;
 }
 
@@ -56,8 +58,15 @@ export function findDisplayedPayment(sale: Sale): Payment | undefined {
 export function getPaymentStage(payment: Payment, conditions: StageConditions): PaymentStage {
   if (payment.status === 'approved') return getApprovedStage(payment);
   if (payment.resolution === 'unresolved') return getUnresolvedStage(payment, conditions);
-  if (!conditions.isAccountLinked) return 'unlinked';
+  return getClosedStage(payment, conditions);
+}
+
+function getClosedStage(payment: Payment, { linkedAt }: StageConditions): ClosedStage {
+  if (linkedAt === null) return 'unlinked';
   if (payment.status === 'declined') return 'declined';
+  // A rejection from before the relink would still tell the cashier that the account is unlinked.
+  const isRelinked = Date.parse(linkedAt) > Date.parse(payment.updatedAt);
+  if (payment.closeReason === 'rejected' && isRelinked) return 'relinked';
   return STAGES_BY_CLOSE_REASON[payment.closeReason ?? 'seller'];
 }
 
@@ -73,7 +82,7 @@ function getUnresolvedStage(payment: Payment, conditions: StageConditions): Unre
   const elapsedMs = Math.abs(getAgeMs(payment.updatedAt, conditions.nowMs));
 
   if (conditions.hasWriteFailure) return 'write_failed';
-  if (!conditions.isAccountLinked) return 'unlinked_unresolved';
+  if (conditions.linkedAt === null) return 'unlinked_unresolved';
   if (status === 'unknown' || status === 'timed_out') return 'checking';
   if (status === 'processing')
     return elapsedMs < PROCESSING_TIMEOUT_MS ? 'processing' : 'processing_overdue';

@@ -59,6 +59,7 @@ const TITLES: Record<PaymentStage, string> = {
   not_delivered: 'It never reached the terminal',
   rejected: 'The terminal can’t take it',
   unlinked: 'Terminal account unlinked',
+  relinked: 'Ready for cards again',
 };
 
 const MAY_HAVE_PAID = 'The customer may have paid, so don’t charge again.';
@@ -73,6 +74,10 @@ export function getPaymentView(input: PaymentViewInput): PaymentView {
     text: getText(stage, input),
     actions: getActions(stage, input),
   };
+}
+
+export function isActionOffered({ actions }: PaymentView, action: PaymentAction): boolean {
+  return [actions.primary, ...actions.secondary, actions.exit].includes(action);
 }
 
 function getText(stage: PaymentStage, input: PaymentViewInput): string {
@@ -127,6 +132,8 @@ function getText(stage: PaymentStage, input: PaymentViewInput): string {
       return [payment.rejectionMessage?.replace(/\.?$/, '.'), NOTHING_CHARGED].join(' ').trim();
     case 'unlinked':
       return `${relinkAdvice} to take cards again. Cash still works.`;
+    case 'relinked':
+      return `The account is linked. ${NOTHING_CHARGED} Try again, or take cash.`;
   }
 }
 
@@ -169,6 +176,7 @@ function getActions(stage: PaymentStage, input: PaymentViewInput): PaymentAction
     case 'cancelled_by_customer':
     case 'expired':
     case 'not_delivered':
+    case 'relinked':
       return { primary: 'retry', secondary: [...changeTerminal, 'cash'], exit: 'backToSale' };
   }
 }

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Link from 'lucide-react-native/icons/link';
 import Nfc from 'lucide-react-native/icons/nfc';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
@@ -53,4 +54,5 @@ export const STAGE_APPEARANCES: Record<PaymentStage, StageAppearance> = {
   not_delivered: { ...CLOSED, icon: WifiOff },
   rejected: { ...BLOCKED, icon: TriangleAlert },
   unlinked: { ...BLOCKED, icon: Unlink },
+  relinked: { ...CLOSED, icon: Link, tone: 'accent' },
 };

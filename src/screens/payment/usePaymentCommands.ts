@@ -5,6 +5,7 @@ import type { Payment } from '../../domain/payment';
 import { getDueMinor, type Sale } from '../../domain/sale';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction, type Action } from '../../state/useAction';
+import { isActionOffered, type PaymentView } from './paymentView';
 import { useTillNavigation } from './useTillNavigation';
 
 /** A step that is safe only once the checkout has closed. */
@@ -20,7 +21,11 @@ export interface PaymentCommands {
   error: unknown;
 }
 
-export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommands {
+export function usePaymentCommands(
+  sale: Sale,
+  payment: Payment,
+  view: PaymentView,
+): PaymentCommands {
   const { tender, unresolvedPayments, lookups } = useServices();
   const till = useTillNavigation();
   const pendingFollowUp = useRef<FollowUp | null>(null);
@@ -52,6 +57,7 @@ export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommand
   const actions: Pick<Action<[]>, 'isRunning' | 'error'>[] = isOpen
     ? [resend, cancellation]
     : [continuation];
+  const commandError = actions.find(({ error }) => error !== null)?.error ?? null;
 
   const runPendingFollowUp = useEffectEvent(() => {
     const followUp = pendingFollowUp.current;
@@ -62,6 +68,14 @@ export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommand
     if (isFollowUpAllowed) runPendingFollowUp();
   }, [isFollowUpAllowed]);
 
+  // Once the outcome is uncertain the customer may leave or pay cash, so no card may be charged
+  // without another press.
+  const isOutcomeUncertain = isActionOffered(view, 'takeCashInstead');
+  useEffect(() => {
+    if (isOutcomeUncertain && pendingFollowUp.current?.kind === 'card')
+      pendingFollowUp.current = null;
+  }, [isOutcomeUncertain]);
+
   return {
     // The provider binds a key to one checkout, so a closed checkout needs a new payment.
     retry: isOpen
@@ -71,6 +85,7 @@ export function usePaymentCommands(sale: Sale, payment: Payment): PaymentCommand
     closeCheckout: isOpen ? cancellation.run : continuation.run,
     isChecking: lookup.isRunning,
     isBusy: actions.some(({ isRunning }) => isRunning),
-    error: actions.find(({ error }) => error !== null)?.error ?? null,
+    // A command that an approval overtook is refused, which must not read as a failed payment.
+    error: payment.status === 'approved' ? null : commandError,
   };
 }

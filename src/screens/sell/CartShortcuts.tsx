@@ -3,7 +3,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Percent from 'lucide-react-native/icons/percent';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ErrorText } from '../../components/ErrorText';
 import { Pill } from '../../components/Pill';
@@ -17,22 +17,32 @@ interface CartShortcutsProps {
   onDiscountPress: () => void;
 }
 
+/** Below this width the three pills fit on one row only without their icons. */
+const ICONS_MIN_WIDTH = 360;
+
 export function CartShortcuts({ sale, onDiscountPress }: CartShortcutsProps): ReactElement {
   const navigation = useNavigation();
   const { cart } = useServices();
   const runInShift = useShiftGuard();
   const saveForLater = useAction(() => cart.saveForLater());
   const canSplit = !sale.isCashOnly && getDueMinor(sale) > 1;
+  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WIDTH;
 
   return (
     <View>
       <View style={styles.pills}>
-        {isSaleEditable(sale) && <Pill label="Discount" icon={Percent} onPress={onDiscountPress} />}
-        <Pill label="Save for later" icon={CirclePause} onPress={() => saveForLater.run()} />
+        {isSaleEditable(sale) && (
+          <Pill label="Discount" icon={hasIcons ? Percent : undefined} onPress={onDiscountPress} />
+        )}
+        <Pill
+          label="Save for later"
+          icon={hasIcons ? CirclePause : undefined}
+          onPress={() => saveForLater.run()}
+        />
         {canSplit && (
           <Pill
             label="Split"
-            icon={Split}
+            icon={hasIcons ? Split : undefined}
             onPress={() => runInShift(() => navigation.navigate('Split'))}
           />
         )}

@@ -13,9 +13,9 @@ import { useIsManager } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const REMEDY_ROUTES: Partial<Record<AppErrorCode, 'PairTerminal' | 'Account'>> = {
+const REMEDY_ROUTES: Partial<Record<AppErrorCode, 'PairTerminal' | 'LinkAccount'>> = {
   no_terminal: 'PairTerminal',
-  account_unlinked: 'Account',
+  account_unlinked: 'LinkAccount',
 };
 
 /** Says why Charge is disabled. For a manager it also opens the screen that fixes the cause. */

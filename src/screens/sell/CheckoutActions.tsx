@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { getDueMinor } from '../../domain/sale';
 import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useFormatMoney, useShop } from '../../state/useShop';
+import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { TerminalSheet } from '../shared/TerminalSheet';
 import { ChargeRefusalRow } from './ChargeRefusalRow';
 import { useCheckout } from './useCheckout';
@@ -67,6 +68,7 @@ export function CheckoutActions(): ReactElement {
           onClose={checkout.closeTerminalChoice}
         />
       )}
+      <DoubleTapGuard />
     </>
   );
 }

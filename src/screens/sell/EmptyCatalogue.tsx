@@ -14,21 +14,27 @@ import { useBusiness, useIsManager, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { ItemNameField } from './ItemNameField';
+import { TaxRatePills } from './TaxRatePills';
 import type { ApplyEdit } from './useCartEditor';
 
 /** Replaces the grid when no product is on sale, so that the shop can still take money. */
 export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactElement {
   const styles = useStyles();
   const { cart } = useServices();
-  const { currency, defaultTaxRatePct } = useBusiness();
+  const { currency, defaultTaxRatePct, taxRatesPct } = useBusiness();
   const [amountMinor, setAmountMinor] = useState(0);
   const [name, setName] = useState('');
+  const [chosenTaxRatePct, setChosenTaxRatePct] = useState<number | null>(null);
+  const taxRatePct = chosenTaxRatePct ?? defaultTaxRatePct;
+  // On a small phone the row would hide the keypad's last keys. The cart can still change the rate.
+  const hasTaxRateChoice = !useIsShortWindow() && taxRatesPct.length > 1;
 
   function addAmount(): void {
-    const item = { amountMinor, name, taxRatePct: defaultTaxRatePct };
+    const item = { amountMinor, name, taxRatePct };
     if (!applyEdit(() => cart.addCustomAmount(item))) return;
     setAmountMinor(0);
     setName('');
+    setChosenTaxRatePct(null);
   }
 
   return (
@@ -40,6 +46,9 @@ export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactEl
         valueMinor={amountMinor}
         onChange={setAmountMinor}
       >
+        {hasTaxRateChoice && (
+          <TaxRatePills taxRatePct={taxRatePct} onChange={setChosenTaxRatePct} />
+        )}
         <View style={styles.nameRow}>
           <View style={styles.name}>
             <ItemNameField name={name} onChange={setName} />

@@ -1,8 +1,8 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,6 +21,7 @@ import { ProductGrid } from './ProductGrid';
 import type { CartEditor } from './useCartEditor';
 import { useModalState } from './useModalState';
 import { useProductFilter, type ProductFilter } from './useProductFilter';
+import { useScannerFocus } from './useScannerFocus';
 
 interface ProductBrowserProps {
   editor: CartEditor;
@@ -37,6 +38,8 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
   const catalogue = useShop((state) => state.products);
   const filter = useProductFilter();
   const [amountSheet, setAmountSheet] = useModalState<{ product: Product | null }>();
+  const searchFieldRef = useRef<TextInput>(null);
+  const recordSubmission = useScannerFocus(searchFieldRef);
 
   const selectProduct = useCallback(
     (product: Product) => {
@@ -47,6 +50,7 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
   );
 
   function submitSearch(submittedText: string): void {
+    recordSubmission();
     const text = submittedText.trim();
     const product = findProductBySku(catalogue, text);
     // Enter after part of a name keeps its results. A number is always taken as a scanned code.
@@ -69,6 +73,7 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
       <View style={styles.searchRow}>
         <View style={styles.search}>
           <SearchField
+            ref={searchFieldRef}
             placeholder="Name or SKU"
             value={filter.searchText}
             onChangeText={filter.setSearchText}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
@@ -22,7 +22,9 @@ export function SellScreen(): ReactElement {
   const editor = useCartEditor();
   const isTablet = useIsTablet();
   const products = useShop((state) => state.products);
-  const gridWidth = useWindowDimensions().width - (isTablet ? CART_PANE_WIDTH : 0);
+  // The estimate serves the first render. Insets can make the measured width smaller.
+  const estimatedWidth = useWindowDimensions().width - (isTablet ? CART_PANE_WIDTH : 0);
+  const [gridWidth, setGridWidth] = useState(estimatedWidth);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / TILE_MIN_WIDTH));
 
   return (
@@ -34,7 +36,10 @@ export function SellScreen(): ReactElement {
       footer={!isTablet && <CartBar errorMessage={editor.errorMessage} />}
     >
       <View style={styles.panes}>
-        <View style={styles.products}>
+        <View
+          style={styles.products}
+          onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
+        >
           <SellHeader />
           <ManagerAlert />
           {products.some(({ active }) => active) ? (

@@ -1,5 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +15,9 @@ interface PaymentRowProps {
   isAmountShown?: boolean;
 }
 
+/** Below this width the card's details need the room of the "Approved" badge. */
+const APPROVED_BADGE_MIN_WIDTH = 360;
+
 const CLOSE_REASON_LABELS: Record<NonNullable<Payment['closeReason']>, string> = {
   seller: 'Cancelled at the till',
   buyer: 'Cancelled on the terminal',
@@ -27,6 +31,7 @@ export function PaymentRow({ payment, isAmountShown = true }: PaymentRowProps): 
   const badge = getBadge(payment);
   const isCash = payment.method === 'cash';
   const hasCardDetails = !isCash && payment.status === 'approved';
+  const isNarrow = useWindowDimensions().width < APPROVED_BADGE_MIN_WIDTH;
 
   return (
     <ListRow
@@ -36,7 +41,7 @@ export function PaymentRow({ payment, isAmountShown = true }: PaymentRowProps): 
       subtitle={isCash ? describeCash(payment, formatMoney) : describeCard(payment)}
       value={isAmountShown ? formatMoney(payment.amountMinor) : undefined}
       valueTone={payment.status === 'approved' ? 'primary' : 'secondary'}
-      badge={badge}
+      badge={hasCardDetails && isNarrow && !isAmountShown ? undefined : badge}
     />
   );
 }

@@ -60,11 +60,6 @@ export class CartService {
     else await this.applyEdit((sale) => updateCartLine(sale, lineId, { qty }));
   }
 
-  async setLineDiscount(lineId: string, discount: Discount | null): Promise<void> {
-    const changes = { discount: parseInput(discountSchema.nullable(), discount) };
-    await this.applyEdit((sale) => updateCartLine(sale, lineId, changes));
-  }
-
   /** Changes several fields of a line in one edit, so that a refusal changes none of them. */
   async updateLine(
     lineId: string,
