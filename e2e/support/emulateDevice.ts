@@ -10,6 +10,8 @@ export interface Device {
 interface Fiber {
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
   return: Fiber;
+  /** A tag name for an element, otherwise a component. */
+  type: unknown;
 }
 
 /**
@@ -20,11 +22,10 @@ function scaleText(fontScale: number): void {
   const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span');
   const rules = [...elements].map((element, index) => {
     const [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))!;
-    let textFiber = fiber as Fiber;
-    // The element's own record is followed by those of a context provider and of `Text`.
+    // `Text` is one of the components between this element and its parent element.
     const props: Fiber['memoizedProps'] = {};
-    for (let depth = 0; depth < 3; depth += 1, textFiber = textFiber.return)
-      Object.assign(props, textFiber.memoizedProps);
+    for (let owner = (fiber as Fiber).return; typeof owner.type !== 'string'; owner = owner.return)
+      Object.assign(props, owner.memoizedProps);
 
     const maxScale =
       props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);

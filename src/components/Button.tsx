@@ -3,6 +3,7 @@ import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-n
 import type { Colors } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
+import { useIsNarrowWindow } from '../theme/useIsNarrowWindow';
 import { AppText } from './AppText';
 import type { IconComponent } from './IconComponent';
 import { Touchable } from './Touchable';
@@ -42,6 +43,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const isSmall = isCompact || variant === 'text';
   const color = isUnavailable ? colors.textSecondary : colors[LABEL_COLORS[variant]];
@@ -68,7 +70,7 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={color} />}
-        {Icon && !isLoading && (
+        {Icon && !isNarrowWindow && !isLoading && (
           <Icon size={isSmall ? 18 : sizes.icon} color={color} style={styles.icon} />
         )}
         <AppText

@@ -1,13 +1,21 @@
-import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
-import { ScrollView, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
+import { useCallback, useRef, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import { spacing } from '../theme/tokens';
 import { FocusedFieldContext } from './FocusedFieldContext';
 
 /**
- * Keeps the focused field, with its hint or error, in view when the keyboard shortens the list.
+ * Keeps the focused field, with its hint or error, in view when the keyboard shortens the viewport.
  * iOS would leave the field under the footer, and Android would show only its text.
  */
 export function FormScrollView({
+  children,
+  contentContainerStyle,
   onLayout,
   ...scrollProps
 }: Omit<ScrollViewProps, 'onScroll'>): ReactElement {
@@ -39,13 +47,19 @@ export function FormScrollView({
         keyboardShouldPersistTaps="handled"
         {...scrollProps}
         ref={scrollViewRef}
-        innerViewRef={contentRef as RefObject<View>}
+        contentContainerStyle={styles.container}
         scrollEventThrottle={16}
         onScroll={(event) => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}
         onLayout={handleLayout}
-      />
+      >
+        <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+          {children}
+        </View>
+      </ScrollView>
     </FocusedFieldContext>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

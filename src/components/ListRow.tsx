@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import type { Tone } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
+import { useIsNarrowWindow } from '../theme/useIsNarrowWindow';
 import { AppText, type TextTone } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import type { IconComponent } from './IconComponent';
@@ -45,9 +46,10 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCrowded = useIsNarrowWindow() && Boolean(value || badge);
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && !isCrowded ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" tone={titleTone}>
           {title}

@@ -51,11 +51,15 @@ export function Sheet({
         />
       </View>
       {isScrollable ? (
-        <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
+        <FormScrollView
+          contentContainerStyle={[styles.body, Boolean(footer) && styles.bodyAboveFooter]}
+        >
+          {children}
+        </FormScrollView>
       ) : (
         <View style={[styles.body, styles.fill]}>{children}</View>
       )}
-      {footer ? <View style={styles.body}>{footer}</View> : null}
+      {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
     </Overlay>
   );
 }
@@ -64,5 +68,8 @@ const useStyles = createStyles(({ spacing }) => ({
   header: { paddingTop: spacing.xs },
   closeButton: { marginRight: -12 },
   body: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  // Half of the gap belongs to the footer, so that it remains when the body scrolls.
+  bodyAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
   fill: { flex: 1 },
 }));

@@ -25,8 +25,6 @@ describe('FormScrollView', () => {
         <TextField label="Reason" />
       </FormScrollView>,
     );
-    // The preset's ScrollView does not set `innerViewRef`.
-    screen.getByTestId('form').props.innerViewRef.current = {};
     fireEvent(screen.getByLabelText('Reason'), 'focus');
   });
 

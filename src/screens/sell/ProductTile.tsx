@@ -9,6 +9,7 @@ import type { Product } from '../../domain/product';
 import { formatInteger } from '../../domain/text';
 import { useFormatMoney, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface ProductTileProps {
   product: Product;
@@ -23,6 +24,7 @@ export const ProductTile = memo(function ProductTile({
   onPress,
 }: ProductTileProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const formatMoney = useFormatMoney();
   const quantity = useShop(({ cart }) =>
     sumBy(cart?.lines ?? [], (line) => (line.productId === product.id ? line.qty : 0)),
@@ -34,7 +36,7 @@ export const ProductTile = memo(function ProductTile({
     <Touchable
       aria-label={`${product.name}, ${price}${isInCart ? `, ${quantity} in sale` : ''}`}
       onPress={() => onPress(product)}
-      style={[styles.tile, isInCart && styles.selected]}
+      style={[styles.tile, isNarrowWindow && styles.narrowTile, isInCart && styles.selected]}
     >
       <View style={styles.header}>
         <InitialsTile name={product.name} categoryIndex={categoryIndex} />
@@ -71,6 +73,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowTile: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   quantity: {
