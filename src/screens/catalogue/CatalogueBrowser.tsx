@@ -8,7 +8,7 @@ import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
 import type { Product } from '../../domain/product';
-import { searchProducts } from '../../domain/productSearch';
+import { prepareProductSearch, searchProducts } from '../../domain/productSearch';
 import { useValueWhileFocused } from '../shared/useValueWhileFocused';
 import { CatalogueList } from './CatalogueList';
 import { createListItems } from './catalogueListItems';
@@ -44,6 +44,7 @@ export function CatalogueBrowser({ products }: { products: Product[] }): ReactEl
         label="Search the catalogue"
         value={searchText}
         onChangeText={setSearchText}
+        onFocus={() => prepareProductSearch(products)}
       />
       {categories.length > 0 && (
         <PillRow>
