@@ -122,6 +122,10 @@ test('closing with problems', async ({ page, openApp, captureScreen }) => {
   await clickButton(page, 'Discard');
   await page.evaluate(() => tillwayDev.setStorageFaults({ shouldFailReads: true }));
   await clickButton(page, 'Cash in / out');
+  await expect(page.getByText('These figures may be out of date')).toBeVisible();
+  await captureScreen('shift-stale');
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Shifts/);
   await expect(page.getByText('This didn’t load')).toBeVisible();
   await captureScreen('shift-error');
 });

@@ -41,7 +41,7 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
         onPress={onPress}
       />
       <AppText variant="meta" tone="secondary" style={styles.reason}>
-        {returnedItems.length > 0 && `${returnedItems.join(', ')}\n`}
+        {returnedItems.length > 0 && `Returned: ${returnedItems.join(', ')}\n`}
         Reason: {refund.reason}
       </AppText>
     </View>

@@ -74,7 +74,7 @@ export function explainAttentionItem({ kind, sale, payment, note }: AttentionIte
         ? 'The card was charged, but the sale was cancelled. The customer needs this money back.'
         : 'The card was charged for more than the sale needed. The customer needs this money back.';
     case 'refund_failed':
-      return `${note} The customer hasn’t had this money back. Refund it again, or pay them another way.`;
+      return `${note} The customer hasn’t had this money back. Agree with them how to return it.`;
     case 'payment_unresolved':
       return 'The terminal hasn’t confirmed the result. Don’t charge again: Tillway keeps checking.';
     case 'refund_pending':
