@@ -13,6 +13,7 @@ import { requireBusiness } from '../../storage/Transaction';
 import { requireManager } from '../access';
 import type { DocumentService } from '../DocumentService';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
+import { transactAsManager } from '../transactAsManager';
 import { stageProducts } from './stageCatalogue';
 
 const MAX_FILE_SIZE_MB = 20;
@@ -86,8 +87,7 @@ export class CatalogueFileService {
 
   /** Stores every change or none. It plans again, so that a repeated call adds nothing. */
   commitImport(parsed: Pick<ParsedCatalogue, 'rows' | 'rowErrors'>): Promise<ImportPlan> {
-    return this.context.database.transact((transaction) => {
-      requireManager(transaction.state);
+    return transactAsManager(this.context, (transaction) => {
       const plan = planImport(parsed, transaction.state, transaction.business.defaultTaxRatePct);
       const edits = [...plan.added, ...plan.updated].map(({ match, fields }) => ({
         productId: match?.id,

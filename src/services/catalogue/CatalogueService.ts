@@ -9,9 +9,8 @@ import {
 } from '../../domain/catalogueForms';
 import { parseInput } from '../../domain/fields';
 import type { Category } from '../../domain/product';
-import type { Transaction } from '../../storage/Transaction';
-import { requireManager } from '../access';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
+import { transactAsManager } from '../transactAsManager';
 import { stageMissingCategories, stageProducts } from './stageCatalogue';
 
 export class CatalogueService {
@@ -19,7 +18,7 @@ export class CatalogueService {
 
   /** Adds a product, or replaces the one with `productId`. */
   saveProduct(form: ProductForm, productId?: string): Promise<void> {
-    return this.transactAsManager((transaction) => {
+    return transactAsManager(this.context, (transaction) => {
       const { products } = transaction.state;
       if (productId === undefined && products.length >= MAX_PRODUCT_COUNT)
         throw new AppError('invalid_input', PRODUCT_LIMIT_MESSAGE);
@@ -32,18 +31,18 @@ export class CatalogueService {
 
   /** Sales keep their own copy of the name and price. */
   deleteProduct(productId: string): Promise<void> {
-    return this.transactAsManager((transaction) => transaction.deleteProduct(productId));
+    return transactAsManager(this.context, (transaction) => transaction.deleteProduct(productId));
   }
 
   addCategory(name: string): Promise<void> {
-    return this.transactAsManager((transaction) => {
+    return transactAsManager(this.context, (transaction) => {
       const schema = createCategoryFormSchema(transaction.state.categories, undefined);
       stageMissingCategories(this.context, transaction, [parseInput(schema, { name }).name]);
     });
   }
 
   renameCategory(categoryId: string, name: string): Promise<void> {
-    return this.transactAsManager((transaction) => {
+    return transactAsManager(this.context, (transaction) => {
       const { categories } = transaction.state;
       const renamed = {
         ...requireCategory(categories, categoryId),
@@ -57,7 +56,7 @@ export class CatalogueService {
 
   /** Its products remain, without a category. */
   deleteCategory(categoryId: string): Promise<void> {
-    return this.transactAsManager((transaction) => {
+    return transactAsManager(this.context, (transaction) => {
       const { categories, products } = transaction.state;
       const updatedAt = getCurrentTimestamp(this.context.clock);
       transaction.saveRecords({ categories: categories.filter(({ id }) => id !== categoryId) });
@@ -70,17 +69,10 @@ export class CatalogueService {
   }
 
   moveCategory(categoryId: string, targetIndex: number): Promise<void> {
-    return this.transactAsManager((transaction) => {
+    return transactAsManager(this.context, (transaction) => {
       const { categories } = transaction.state;
       const moved = requireCategory(categories, categoryId);
       transaction.saveRecords({ categories: moveCategory(categories, moved, targetIndex) });
-    });
-  }
-
-  private transactAsManager(work: (transaction: Transaction) => void): Promise<void> {
-    return this.context.database.transact((transaction) => {
-      requireManager(transaction.state);
-      work(transaction);
     });
   }
 }

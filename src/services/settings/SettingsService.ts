@@ -8,9 +8,9 @@ import {
 } from '../../domain/businessForms';
 import { parseInput, percentSchema } from '../../domain/fields';
 import { currencySchema } from '../../domain/shopCurrencies';
-import type { Transaction } from '../../storage/Transaction';
 import { requireManager } from '../access';
 import type { ServiceContext } from '../ServiceContext';
+import { transactAsManager } from '../transactAsManager';
 import { eraseShop } from './eraseShop';
 import { stageCurrency } from './stageCurrency';
 
@@ -32,7 +32,7 @@ export class SettingsService {
   }
 
   changeCurrency(currency: string): Promise<void> {
-    return this.transactAsManager((transaction) =>
+    return transactAsManager(this.context, (transaction) =>
       stageCurrency(transaction, parseInput(currencySchema, currency)),
     );
   }
@@ -75,15 +75,8 @@ export class SettingsService {
   }
 
   private updateBusiness(getChanges: (business: Business) => Partial<Business>): Promise<void> {
-    return this.transactAsManager((transaction) =>
+    return transactAsManager(this.context, (transaction) =>
       transaction.updateBusiness(getChanges(transaction.business)),
     );
-  }
-
-  private transactAsManager(work: (transaction: Transaction) => void): Promise<void> {
-    return this.context.database.transact((transaction) => {
-      requireManager(transaction.state);
-      work(transaction);
-    });
   }
 }
