@@ -115,6 +115,10 @@ test('import', async ({ page, openApp, captureScreen, captureScreenVariants }) =
   await captureScreen('catalogue-import-column-options');
   await page.getByRole('radio', { name: 'Hinta' }).click();
 
+  await chooseFile(page, 'Change file', 'Name,Price,VAT\nMug,12.10,2.10\nTeapot,24.20,4.20');
+  await expect(page.getByText('Check the tax rates')).toBeVisible();
+  await captureScreen('catalogue-import-unlisted-rates');
+
   await chooseFile(page, 'Change file', MIXED_CSV);
   await page.getByRole('radio', { name: 'Skipped: 3' }).click();
   await captureScreenVariants('catalogue-import-skipped');
@@ -141,6 +145,9 @@ test('import of a large file', async ({ page, openApp, captureScreen }) => {
 
   const rows = createRange(0, 50_001).map((index) => `Item ${index},${100 + index},S${index}`);
   await chooseFile(page, 'Choose CSV file', ['Name,Price,SKU', ...rows].join('\n'));
+  await page.getByText(/^[1-9]\d?%$/).waitFor();
+  // `captureScreen` waits for transitions, and reading can end in that time.
+  await page.screenshot({ path: 'screenshots/catalogue-import-progress.png' });
   await page.getByRole('radio', { name: 'New: 50,000' }).click();
   await captureScreen('catalogue-import-large');
   await pressButton(page, 'Import 50,000 products');

@@ -113,6 +113,16 @@ export function planImport(
   return plan;
 }
 
+/** The rates that the import introduces, lowest first. They can be a column of tax amounts. */
+export function listUnlistedTaxRates(plan: ImportPlan, shopRatesPct: readonly number[]): number[] {
+  const ratesPct = [...plan.added, ...plan.updated]
+    .filter(({ fields, match }) => fields.taxRatePct !== match?.fields.taxRatePct)
+    .map(({ fields }) => fields.taxRatePct);
+  return [...new Set(ratesPct)]
+    .filter((ratePct) => !shopRatesPct.includes(ratePct))
+    .sort((left, right) => left - right);
+}
+
 function getOutcome({ fields, match }: PlannedProduct): 'added' | 'updated' | 'unchanged' {
   if (!match) return 'added';
   return listChangedFields(match.fields, fields).length > 0 ? 'updated' : 'unchanged';

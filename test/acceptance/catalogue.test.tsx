@@ -93,3 +93,15 @@ test('a file with unrecognised headings is imported after its columns are assign
   await shop.restart();
   expect(listCatalogue(shop)).toMatchObject([{ name: 'Pulla', priceMinor: 250 }]);
 });
+
+test('the review warns of tax rates that the shop does not have', async () => {
+  const shop = await createEmptyShop();
+  const content = 'Name,Price,VAT\nMug,12.10,2.10\nBun,1.00,21';
+  shop.platform.filePicker.setFile({ name: 'prices.csv', content });
+  await openCatalogue(shop);
+  await pressButton('Import CSV');
+
+  await pressButton('Choose CSV file');
+
+  expect(await screen.findByText(/Not among your shop’s rates: 2\.1%\. /)).toBeOnTheScreen();
+});

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { parseCatalogueCsv, type CatalogueCsvOptions } from '../../src/documents/catalogueCsv';
+import {
+  formatCatalogueCsv,
+  parseCatalogueCsv,
+  type CatalogueCsvOptions,
+} from '../../src/documents/catalogueCsv';
 
 function readFixture(name: string) {
   return readFileSync(join(__dirname, 'fixtures', `${name}.csv`), 'utf8');
@@ -65,6 +69,24 @@ describe('a hand-made spreadsheet', () => {
     expect(listProductValues('Name,Price\nBun,1')).toEqual([['Bun', 100, null, null, 13, true]]);
   });
 
+  test('keeps a numeric SKU that follows a whole price', () => {
+    expect(parseText('Name,Price,SKU\nBun,2,50').products).toMatchObject([
+      { priceMinor: 200, sku: '50' },
+    ]);
+  });
+
+  test('keeps a numeric category that follows a price in yen', () => {
+    const { products } = parseText('Name,Price,Category\nBun,480,12', { currency: 'JPY' });
+
+    expect(products).toMatchObject([{ priceMinor: 480, categoryName: '12' }]);
+  });
+
+  test('removes quotation marks that follow a space', () => {
+    expect(parseText('Name, Price, SKU\nBun, "2.50", "B1"').products).toMatchObject([
+      { priceMinor: 250, sku: 'B1' },
+    ]);
+  });
+
   test('joins the lines of a name', () => {
     expect(parseText('Name,Price\n"Hot\r\nbun",1').products[0]?.name).toBe('Hot bun');
   });
@@ -116,6 +138,24 @@ describe('exports from other tills', () => {
     ]);
   });
 
+  test('Shopify’s apostrophe before a numeric SKU is removed', () => {
+    expect(parseText("Title,Price,SKU\nMug,5,'0012").products).toMatchObject([{ sku: '0012' }]);
+  });
+
+  test('a SKU that does begin with an apostrophe survives an export', () => {
+    const products = parseText("Title,Price,SKU\nMug,5,''0012").products;
+
+    expect(parseText(formatCatalogueCsv(products, 'EUR')).products).toMatchObject([
+      { sku: "'0012" },
+    ]);
+  });
+
+  test('an unlisted Shopify product is active', () => {
+    expect(parseText('Title,Price,Status\nMug,5,unlisted').products).toMatchObject([
+      { active: true },
+    ]);
+  });
+
   test('Shopify image rows are not reported', () => {
     expect(parseText(readFixture('shopify')).rowErrors).toEqual([]);
   });
@@ -141,6 +181,7 @@ describe('prices', () => {
     ['￥４８０', 'JPY', 480],
     ['480.00', 'JPY', 480],
     ['1.255', 'BHD', 1255],
+    ['KD 2.500', 'KWD', 2500],
   ])('%s in %s is %i minor units', (text, currency, priceMinor) => {
     expect(parsePrice(text, currency).products).toMatchObject([{ priceMinor, isOpenPrice: false }]);
   });
@@ -189,7 +230,11 @@ describe('a row that cannot be read with certainty', () => {
     ['a name over 60 characters', `Name,Price\n${'n'.repeat(61)},1`, /60 characters/],
     ['no name', 'Name,Price\n,1', /No name/],
     ['an unknown status', 'Name,Price,Active\nBun,1,soon', /Yes or No/],
-    ['an unquoted decimal comma', 'Name,Price,SKU\nBun,2,50,', /More cells/],
+    ['an unquoted comma in a name', 'Name,Price\nJam, plum,2', /More cells/],
+    ['an unquoted decimal comma', 'Name,Price,SKU\nBun,2,50,', /“2,50” is ambiguous/],
+    ['an unquoted decimal comma in a short row', 'Name,Price,SKU,VAT\nBun,2,50', /ambiguous/],
+    ['a price that runs into the category', 'Name,Price,Category\nOven,1,249.00', /ambiguous/],
+    ['a weight flag in Spanish', 'Nombre,Precio,Vendido por peso\nJamón,24,Y', /by weight/],
     ['another currency in its column', 'Name,Price,Currency\nBun,1,USD', /currency/],
     ['another currency in the heading', 'Name,Price (£)\nBun,1', /currency/],
     ['a different price per store', 'Name,Price [A],Price [B]\nBun,1,2', /Choose one/],

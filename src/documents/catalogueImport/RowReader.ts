@@ -10,7 +10,13 @@ import {
   type Columns,
   type TaxColumn,
 } from './columns';
-import { isOpenPriceText, parsePrice, requireShopCurrency, type PriceFormat } from './price';
+import {
+  isOpenPriceText,
+  isPriceWithComma,
+  parsePrice,
+  requireShopCurrency,
+  type PriceFormat,
+} from './price';
 import type { Table } from './table';
 
 /** What Square and Shopify call the only variation of a product. */
@@ -88,16 +94,30 @@ export class RowReader {
 
   /** An unquoted delimiter, usually a decimal comma, shifts every later cell. */
   private requireAlignedCells(cells: string[]): void {
-    if (cells.length <= this.headings.length) return;
-    const hasExtraText = cells.slice(this.headings.length).some((cell) => cell !== '');
-    const hasSplitPrice =
-      this.table.delimiter === ',' &&
-      this.columns.price.some((index) => /^\D*\d+,\d/.test(cells.slice(index, index + 2).join()));
-    if (hasExtraText || hasSplitPrice) {
+    const splitPrice = this.findSplitPrice(cells);
+    if (splitPrice !== undefined) {
+      throw new RowRejection(
+        `Price ${quoteCell(splitPrice)} is ambiguous: its comma also separates cells. Put quotation marks around it, or save the file from a spreadsheet.`,
+      );
+    }
+    if (cells.slice(this.headings.length).some((cell) => cell !== '')) {
       throw new RowRejection(
         'More cells than headings. Put quotation marks around a value that contains the separator.',
       );
     }
+  }
+
+  /**
+   * A whole price followed by a number can be correct. It counts as one split price if the row's
+   * length differs from the header's, or if that number would become a category.
+   */
+  private findSplitPrice(cells: string[]): string | undefined {
+    if (this.table.delimiter !== ',') return undefined;
+    const isRagged = cells.length !== this.headings.length;
+    return this.columns.price
+      .filter((index) => isRagged || this.columns.category.includes(index + 1))
+      .map((index) => cells.slice(index, index + 2).join())
+      .find((text) => isPriceWithComma(text, this.priceFormat.currency));
   }
 
   private readPrice(cells: string[]): Pick<ImportedFields, 'priceMinor' | 'isOpenPrice'> {

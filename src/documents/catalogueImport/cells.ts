@@ -5,9 +5,11 @@ import { normaliseSearchText } from '../../domain/text';
 import { FORMULA_PATTERN } from '../csv';
 
 const MAX_QUOTED_LENGTH = 30;
+/** Papa Parse keeps the quotation marks of a cell when a space follows the delimiter. */
+const QUOTED_AFTER_SPACE_PATTERN = /^ +"([^"]*)" *$/;
 
 const YES_WORDS = new Set([
-  ...['y', 'yes', 'true', '1', 'x', 'on', 'active', 'enabled'],
+  ...['y', 'yes', 'true', '1', 'x', 'on', 'active', 'enabled', 'unlisted'],
   ...['si', 'oui', 'ja', 'sim', 'verdadero', 'vrai', 'wahr'],
 ]);
 const NO_WORDS = new Set([
@@ -23,24 +25,28 @@ export function quoteCell(text: string): string {
 }
 
 /**
- * `formatCsvRows` puts an apostrophe before a formula. Text that already has that form gains one
- * too, so that `cleanCell` can always remove exactly one.
+ * `formatCsvRows` puts an apostrophe before a formula, and Shopify before a numeric SKU. Text that
+ * already has either form gains one too, so that `cleanCell` can always remove exactly one.
  */
 export function escapeLeadingApostrophe(text: string): string {
-  return isEscapedFormula(text) ? `'${text}` : text;
+  return isEscapedText(text) ? `'${text}` : text;
 }
 
 /** Returns one trimmed line, without the wrappers that stop a spreadsheet interpreting it. */
 export function cleanCell(cell: string): string {
   const text = cell
+    .replace(QUOTED_AFTER_SPACE_PATTERN, '$1')
     .trim()
     .replace(/\s*\n\s*/g, ' ')
     .replace(/^="([^"]*)"$/, '$1');
-  return isEscapedFormula(text) ? text.slice(1) : text;
+  return isEscapedText(text) ? text.slice(1) : text;
 }
 
-function isEscapedFormula(text: string): boolean {
-  return text.startsWith("'") && FORMULA_PATTERN.test(text.replace(/^'+/, ''));
+function isEscapedText(text: string): boolean {
+  const unescapedText = text.replace(/^'+/, '');
+  return (
+    text !== unescapedText && (FORMULA_PATTERN.test(unescapedText) || /^\d+$/.test(unescapedText))
+  );
 }
 
 export function parseCell<Output>(schema: z.ZodType<Output>, text: string, label: string): Output {

@@ -33,7 +33,7 @@ const HEADING_GROUPS = {
   openPrice: [[/^open price$/]],
   currency: [[/^currency$/]],
   handle: [[/^(url )?handle$/]],
-  soldByWeight: [[/^sold by weight$/]],
+  soldByWeight: [[/^(sold by weight|vendido por peso|vendu au poids|venduto a peso)$/]],
   measurementUnit: [[/^unit and precision$/]],
 } satisfies Record<string, RegExp[][]>;
 

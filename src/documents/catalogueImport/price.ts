@@ -12,6 +12,7 @@ export interface PriceFormat {
 /** Symbols that people write, besides the code and the symbol that the app shows. */
 const LOCAL_SYMBOLS: Record<string, string[]> = {
   AUD: ['a$', 'au$'],
+  BHD: ['bd'],
   BRL: ['r$'],
   CAD: ['c$', 'ca$'],
   CHF: ['fr'],
@@ -21,12 +22,16 @@ const LOCAL_SYMBOLS: Record<string, string[]> = {
   HKD: ['$', 'hk$'],
   HUF: ['ft'],
   INR: ['rs'],
+  JOD: ['jd'],
   JPY: ['円'],
+  KWD: ['kd'],
   NOK: ['kr'],
   NZD: ['nz$'],
+  OMR: ['ro'],
   PLN: ['zł'],
   SEK: ['kr'],
   SGD: ['$', 's$'],
+  TND: ['dt'],
   USD: ['us$'],
   ZAR: ['r'],
 };
@@ -40,6 +45,13 @@ const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d+))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 /** Matches both patterns above: its mark either starts decimals or separates thousands. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const THOUSANDS_COMMA_PATTERN = /^\D*[1-9]\d{0,2},\d{3}(\.\d+)?\s*\p{Sc}?$/u;
+const DECIMAL_COMMA_PATTERN = /^\D*\d+(\.\d{3})*,\d{1,3}\s*\p{Sc}?$/u;
+
+export function isPriceWithComma(text: string, currency: string): boolean {
+  const hasDecimals = getDecimalCount(currency) > 0;
+  return THOUSANDS_COMMA_PATTERN.test(text) || (hasDecimals && DECIMAL_COMMA_PATTERN.test(text));
+}
 
 export function isOpenPriceText(text: string): boolean {
   return /^(variable|open|open price)$/i.test(text);

@@ -1,8 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -50,12 +50,9 @@ function ImportStatus({ flow }: { flow: CatalogueImport }): ReactElement | null 
   const { progress, chooseFile, assignColumns, commit } = flow;
   if (progress !== null) {
     return (
-      <>
-        <AppText variant="meta" tone="secondary" align="center" isTabular>
-          Reading the file… {Math.round(progress * 100)}%
-        </AppText>
+      <Card title="Reading the file…" trailingText={`${Math.round(progress * 100)}%`}>
         <ProgressBar fraction={progress} label="Reading the file" />
-      </>
+      </Card>
     );
   }
   if (commit.errorMessage)

@@ -9,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { formatCount } from '../../domain/text';
 import { useCurrency, useIsManager } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { formatPrice, formatTaxRate } from './catalogueLabels';
 import type { CatalogueListItem } from './catalogueListItems';
 
@@ -38,6 +39,7 @@ function CatalogueRow({ item, isTop }: { item: CatalogueListItem; isTop: boolean
   const navigation = useNavigation();
   const currency = useCurrency();
   const isManager = useIsManager();
+  const isNarrowWindow = useIsNarrowWindow();
 
   if (item.kind === 'heading') {
     return (
@@ -53,7 +55,11 @@ function CatalogueRow({ item, isTop }: { item: CatalogueListItem; isTop: boolean
   return (
     <CardRow isFirst={item.isFirst} isLast={item.isLast}>
       <ListRow
-        leading={<InitialsTile name={product.name} categoryIndex={item.categoryIndex} size={40} />}
+        leading={
+          !isNarrowWindow && (
+            <InitialsTile name={product.name} categoryIndex={item.categoryIndex} size={40} />
+          )
+        }
         title={product.name}
         titleTone={product.active ? 'primary' : 'secondary'}
         subtitle={[product.sku, formatTaxRate(product.taxRatePct)].filter(Boolean).join(' · ')}

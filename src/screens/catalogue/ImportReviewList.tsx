@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Columns from 'lucide-react-native/icons/columns-3';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -8,11 +8,21 @@ import { Card } from '../../components/Card';
 import { CardRow } from '../../components/CardRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import type { ImportPlan, PlannedProduct, RowError } from '../../domain/catalogueImport';
+import {
+  listUnlistedTaxRates,
+  type ImportPlan,
+  type PlannedProduct,
+  type RowError,
+} from '../../domain/catalogueImport';
 import { useBusiness, useCurrency } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { formatPrice } from './catalogueLabels';
-import { describeProduct, IMPORT_OUTCOMES, type ImportOutcome } from './importLabels';
+import {
+  describeProduct,
+  describeUnlistedRates,
+  IMPORT_OUTCOMES,
+  type ImportOutcome,
+} from './importLabels';
 import { OutcomeTabs } from './OutcomeTabs';
 import type { ImportReview } from './useCatalogueImport';
 
@@ -23,12 +33,16 @@ interface ImportReviewListProps {
 
 export function ImportReviewList({ review, onEditColumns }: ImportReviewListProps): ReactElement {
   const styles = useStyles();
-  const { defaultTaxRatePct } = useBusiness();
+  const { defaultTaxRatePct, taxRatesPct } = useBusiness();
   const { plan, parsed } = review;
   const [outcome, setOutcome] = useState(getInitialOutcome(plan));
   const rows: (PlannedProduct | RowError)[] = plan[outcome];
   const usesDefaultTax =
     plan.added.length > 0 && parsed.rows.some(({ fields }) => fields.taxRatePct === undefined);
+  const unlistedRatesPct = useMemo(
+    () => listUnlistedTaxRates(plan, taxRatesPct),
+    [plan, taxRatesPct],
+  );
 
   const header = (
     <View style={styles.header}>
@@ -46,6 +60,13 @@ export function ImportReviewList({ review, onEditColumns }: ImportReviewListProp
         Prices are read as including tax.
         {usesDefaultTax && ` New products with no rate in the file get ${defaultTaxRatePct}%.`}
       </AppText>
+      {unlistedRatesPct.length > 0 && (
+        <Notice
+          tone="warning"
+          title="Check the tax rates"
+          text={describeUnlistedRates(unlistedRatesPct)}
+        />
+      )}
     </View>
   );
 

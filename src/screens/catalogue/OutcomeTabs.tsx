@@ -6,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import type { ImportPlan } from '../../domain/catalogueImport';
 import { formatInteger } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { IMPORT_OUTCOMES, type ImportOutcome } from './importLabels';
 
 const TABS: Record<ImportOutcome, { label: string; tone: TextTone }> = {
@@ -23,6 +24,7 @@ interface OutcomeTabsProps {
 
 export function OutcomeTabs({ plan, selectedOutcome, onSelect }: OutcomeTabsProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View role="radiogroup" aria-label="Rows to show" style={styles.row}>
       {IMPORT_OUTCOMES.map((outcome) => {
@@ -37,7 +39,7 @@ export function OutcomeTabs({ plan, selectedOutcome, onSelect }: OutcomeTabsProp
             aria-checked={isSelected}
             disabled={rowCount === 0}
             onPress={() => onSelect(outcome)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, isNarrowWindow && styles.halfWidth, isSelected && styles.selected]}
           >
             <AppText
               isTabular
@@ -69,5 +71,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
     minWidth: 60,
   },
+  halfWidth: { flexBasis: '40%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.surfaceRaised },
 }));
