@@ -27,11 +27,11 @@ test('a shop is backed up, deleted and restored, and takes a card again', async 
   await submitManagerPin(page);
   await fillField(page, 'Next receipt number', '7001');
   await clickButton(page, 'Restore shop');
+  await page.getByRole('radio', { name: 'Maya' }).click();
+  await pressDigits(page, MANAGER_PIN);
   await clickButton(page, 'I’ve written it down');
   await clickButton(page, 'Relink account');
 
-  await page.getByRole('radio', { name: 'Maya' }).click();
-  await pressDigits(page, MANAGER_PIN);
   await clickButton(page, /^Espresso/);
   await clickButton(page, /^Charge/);
   await expect(page.getByText(/7001/).first()).toBeVisible({ timeout: 20_000 });

@@ -51,6 +51,18 @@ test('shop and manager', async ({ page, openApp }) => {
   await captureSizes(page, 'setup-recovery-code');
 });
 
+test('an unfinished Setup', async ({ page, openApp }) => {
+  await openApp({ shop: 'fresh' });
+  await clickButton(page, 'Set up your shop');
+  await submitShop(page);
+  await expect(page.getByText('Who’s in charge?')).toBeVisible();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'setup-welcome-unfinished');
+  await clickButton(page, 'Restore from a backup');
+  await captureScreen(page, 'setup-welcome-discard');
+});
+
 test('linking', async ({ page, openApp }) => {
   await openApp({ shop: 'fresh' });
   await advanceToAccountStep(page);

@@ -68,6 +68,11 @@ export function createBusiness(
   };
 }
 
+/** Only a new shop's Setup runs without a PIN. A restored shop already holds its accounts. */
+export function isSignInRequired(business: Business | null): boolean {
+  return business?.setupStep === 'done' || business?.restoredAt !== undefined;
+}
+
 export function isBackupOverdue(business: Business, nowMs: number): boolean {
   return getAgeMs(business.lastBackupAt ?? business.createdAt, nowMs) > BACKUP_INTERVAL_MS;
 }

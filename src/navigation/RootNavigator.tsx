@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { isSignInRequired } from '../domain/business';
 import { ManagerGuard } from '../screens/shared/ManagerGuard';
 import { useShop } from '../state/useShop';
 import { useTheme } from '../theme/ThemeProvider';
@@ -45,8 +46,8 @@ const SCREENS_BY_MODE: Record<AppMode, ScreenDefinitions> = {
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const mode = useShop(({ business, session }): AppMode => {
-    if (business?.setupStep !== 'done') return 'setup';
-    return session ? 'signedIn' : 'locked';
+    if (isSignInRequired(business) && !session) return 'locked';
+    return business?.setupStep === 'done' ? 'signedIn' : 'setup';
   });
   const hasShift = useShop(({ session }) => Boolean(session?.shiftId));
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -18,6 +18,12 @@ async function signInWithNewPin() {
   await pressDigits(NEW_PIN);
 }
 
+async function renderRestoredShop() {
+  const device = await createEmptyDevice();
+  await restoreBackup(device, await makeBackup(await createTestShop()));
+  await renderApp(device);
+}
+
 async function renderReviewStep() {
   const content = await makeBackup(await createTestShop());
   const device = await createEmptyDevice();
@@ -53,9 +59,9 @@ test('a manager backs up, deletes all data, restores and signs in to the same hi
   await pressButton('Continue');
   await pressDigits(NEW_PIN);
   await pressButton('Restore shop');
+  await signInWithNewPin();
   await pressButton('I’ve written it down');
   await pressButton('Relink account');
-  await signInWithNewPin();
   await pressButton('Menu');
   await pressButton(/^Sales history/);
 
@@ -69,13 +75,26 @@ test('Back returns to the previous step of a restore', async () => {
   expect(await screen.findByText(/^Backed up/)).toBeOnTheScreen();
 });
 
-test('after a restart, Setup of a restored shop has no steps that would overwrite it', async () => {
-  const device = await createEmptyDevice();
-  await restoreBackup(device, await makeBackup(await createTestShop()));
-  await renderApp(device);
+test('a restored shop asks for the PIN before it shows a recovery code', async () => {
+  await renderRestoredShop();
+  expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
+  expect(screen.queryByText('Recovery code')).toBeNull();
+});
+
+test('Setup of a restored shop has no steps that would overwrite it', async () => {
+  await renderRestoredShop();
+  await signInWithNewPin();
   await pressButton('I’ve written it down');
   await pressButton('Back');
   expect(await screen.findByRole('button', { name: 'Continue setting up' })).toBeOnTheScreen();
+});
+
+test('restoring over a restored shop warns that its sales are erased', async () => {
+  await renderRestoredShop();
+  await signInWithNewPin();
+  await pressButton('Back');
+  await pressButton('Restore from a backup');
+  expect(await screen.findByText(/all its sales are erased/)).toBeOnTheScreen();
 });
 
 test('a manager is warned before refunding a payment that came from a backup', async () => {

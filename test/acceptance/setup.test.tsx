@@ -51,6 +51,39 @@ test('an interrupted Setup resumes at its step, and Back shows what was entered'
   expect(await screen.findByLabelText('Manager’s name')).toHaveDisplayValue(MANAGER.name);
 });
 
+test('a restart after pairing leads to sign-in, without another pairing code', async () => {
+  const shop = await createShopAtAccountStep();
+  const { account, pairing, setup } = shop.services;
+  await account.linkAccount();
+  await setup.completeAccountStep();
+  const stopWatching = pairing.watchPairing(await pairing.startPairing(), () => {});
+  await shop.clock.advanceBy(MINUTE_MS);
+  stopWatching();
+
+  await renderApp(shop);
+
+  expect(await screen.findByText('Who’s at the till?')).toBeOnTheScreen();
+});
+
+test('Back asks before it discards the details of a new shop', async () => {
+  await renderApp(await createFreshShop());
+  await pressButton('Set up your shop');
+  await fillField('Business name', SHOP_FORM.name);
+  await pressButton('Back');
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('discarding an unfinished Setup opens Restore', async () => {
+  const shop = await createFreshShop();
+  await shop.services.setup.saveShop(SHOP_FORM);
+  await renderApp(shop);
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton('Restore from a backup');
+  await pressButton('Discard and restore');
+  expect(await screen.findByRole('button', { name: 'Choose backup file' })).toBeOnTheScreen();
+});
+
 test('a build without provider configuration continues with cash', async () => {
   const shop = await createShopAtAccountStep();
   shop.terminal.configure({ isConfigured: false });

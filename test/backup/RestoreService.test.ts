@@ -70,7 +70,9 @@ test('Setup continues at the recovery code, with the account unlinked', async ()
 });
 
 test('the first steps of Setup cannot overwrite a restored shop', async () => {
-  const { setup } = (await createRestoredDevice()).services;
+  const device = await createRestoredDevice();
+  device.signIn('maya');
+  const { setup } = device.services;
   await expect(setup.saveShop(SHOP_FORM)).rejects.toMatchObject({ code: 'conflict' });
   await expect(setup.saveManager(MANAGER)).rejects.toMatchObject({ code: 'conflict' });
   await expect(setup.renameManager(MANAGER.name)).rejects.toMatchObject({ code: 'conflict' });

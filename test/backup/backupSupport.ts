@@ -38,11 +38,11 @@ export async function replaceWithBackup(shop: TestShop, text: string) {
   await shop.database.deleteShop();
   await shop.restart();
   await restoreBackup(shop, text);
+  shop.signIn('maya');
   const { setup } = shop.services;
   await setup.issueRecoveryCode();
   await setup.acknowledgeRecoveryCode();
   await setup.finishSetup();
-  shop.signIn('maya');
 }
 
 export async function relinkAccount(shop: TestShop) {

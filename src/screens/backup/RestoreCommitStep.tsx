@@ -20,14 +20,13 @@ interface RestoreCommitStepProps {
   review: BackupReview;
   managerId: string;
   pin: string;
-  onRestored: () => void;
 }
 
+/** A successful restore locks the app, which replaces this screen with PIN Login. */
 export function RestoreCommitStep({
   review,
   managerId,
   pin,
-  onRestored,
 }: RestoreCommitStepProps): ReactElement {
   const { restore } = useServices();
   const { business, suggestedReceiptNo, nextZReportNo } = review;
@@ -38,7 +37,6 @@ export function RestoreCommitStep({
     if (!form.validate()) return;
     Keyboard.dismiss();
     await restore.restoreBackup(review, { ...form.values, managerId, pin }, options);
-    onRestored();
   });
 
   return (
@@ -73,7 +71,7 @@ export function RestoreCommitStep({
       </Card>
       <Notice
         title="Stop selling on the old device"
-        text="The two devices don’t share sales or receipt numbers."
+        text="The two devices don’t share sales or receipt numbers. After the restore, sign in here with your new PIN."
       />
     </RestoreFrame>
   );

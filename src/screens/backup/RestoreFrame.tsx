@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { StepProgress } from '../../components/StepProgress';
-import { createStyles } from '../../theme/createStyles';
-import { useIsShortWindow } from '../../theme/useIsShortWindow';
+import { StepHeadline } from '../setup/StepHeadline';
 import { useBackButton } from '../shared/useBackButton';
 
 const STEPS = ['File', 'Review', 'Manager', 'Restore'] as const;
@@ -24,25 +22,11 @@ export function RestoreFrame({
   footer,
   children,
 }: RestoreFrameProps): ReactElement {
-  const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
   return (
     <Screen title={title} leading={useBackButton()} footer={footer}>
       <StepProgress steps={STEPS} currentIndex={STEPS.indexOf(step)} />
-      {headline ? (
-        <AppText
-          role="heading"
-          variant={isShortWindow ? 'figure' : 'headline'}
-          style={!isShortWindow && styles.headline}
-        >
-          {headline}
-        </AppText>
-      ) : null}
+      {headline ? <StepHeadline text={headline} isBelowProgress /> : null}
       {children}
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  headline: { marginTop: spacing.gutter, marginBottom: spacing.xs },
-}));

@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import type { ScreenProps } from '../../navigation/routes';
 import type { BackupReview } from '../../services/backup/RestoreService';
 import { NewPinEntry } from '../shared/NewPinEntry';
 import { RestoreCommitStep } from './RestoreCommitStep';
@@ -16,15 +15,12 @@ type RestoreStep =
   | { name: 'commit'; review: BackupReview; managerId: string; pin: string };
 
 /** The steps share one route, because route parameters must not hold a file or a PIN. */
-export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
+export function RestoreScreen(): ReactElement {
   const [steps, setSteps] = useState<RestoreStep[]>([]);
   const step = steps.at(-1);
   const pushStep = (nextStep: RestoreStep): void => setSteps([...steps, nextStep]);
 
-  usePreventRemove(step !== undefined, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') navigation.dispatch(action);
-    else setSteps(steps.slice(0, -1));
-  });
+  usePreventRemove(step !== undefined, () => setSteps(steps.slice(0, -1)));
 
   if (!step) return <RestoreFileStep onReview={(review) => pushStep({ name: 'review', review })} />;
   const { review } = step;
@@ -50,13 +46,6 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         </RestoreFrame>
       );
     case 'commit':
-      return (
-        <RestoreCommitStep
-          review={review}
-          managerId={step.managerId}
-          pin={step.pin}
-          onRestored={() => navigation.replace('SetupRecoveryCode')}
-        />
-      );
+      return <RestoreCommitStep review={review} managerId={step.managerId} pin={step.pin} />;
   }
 }

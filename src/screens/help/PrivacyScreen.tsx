@@ -22,14 +22,15 @@ const SECTIONS: readonly ArticleSection[] = [
   {
     title: 'What’s sent',
     paragraphs: [
-      'Tillway contacts only Square, the payment provider, over an encrypted connection. It sends what’s needed to link your account, pair terminals, and take or refund card payments: amounts, references and the reason for a refund. It doesn’t send your products or staff.',
+      'Tillway contacts only Square, the payment provider, over an encrypted connection. It sends what’s needed to link your account, pair terminals, and take or refund card payments: amounts, references, terminal names and the reason for a refund. It doesn’t send your products or staff.',
       'Linking opens Square’s sign-in in your browser, then a page that returns you to Tillway.',
     ],
   },
   {
     title: 'What you share',
     paragraphs: [
-      'Receipts, reports and backups leave this device only when you share or print them. A backup has no PINs or account key, but anyone who has the file can read your sales, so keep it safe.',
+      'Tillway sends receipts, reports and backups only when you share or print them. A backup has no PINs or account key, but anyone who has the file can read your sales, so keep it safe.',
+      'An iPhone or iPad also includes your shop’s records in its own iCloud or computer backup, if you use one.',
     ],
   },
   {

@@ -1,5 +1,5 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 
@@ -67,7 +67,7 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
   },
   {
     id: 'backups',
-    icon: DatabaseBackup,
+    icon: Archive,
     title: 'Backups',
     summary: 'This device has the only copy',
     sections: [
@@ -84,8 +84,8 @@ export const SHOP_TOPICS: readonly HelpTopic[] = [
           'Open Tillway on the new device and tap “Restore from a backup”.',
           'Tap “Choose backup file”, and check the shop’s name and the backup’s date.',
           'Choose your name and a new PIN, check the next receipt number, then tap “Restore shop”.',
-          'Write down the new recovery code and tap “Relink account”. Your terminals stay paired.',
-          'Sign in, and give everyone else a new PIN in “Staff”.',
+          'Sign in, write down the new recovery code and tap “Relink account”. Your terminals stay paired.',
+          'Give everyone else a new PIN in “Settings”, under “Staff”.',
         ],
       },
       {

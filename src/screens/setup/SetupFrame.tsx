@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { HeaderAction } from '../../components/HeaderAction';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { StepProgress } from '../../components/StepProgress';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
-import { createStyles } from '../../theme/createStyles';
-import { useIsShortWindow } from '../../theme/useIsShortWindow';
+import { useShop } from '../../state/useShop';
 import { useBackButton } from '../shared/useBackButton';
+import { StepHeadline } from './StepHeadline';
 import { useIsInSetup } from './useIsInSetup';
 
 const STEPS = ['Shop', 'Manager', 'Account', 'Terminal'] as const;
@@ -35,10 +34,10 @@ export function SetupFrame({
   footer,
   children,
 }: SetupFrameProps): ReactElement {
-  const styles = useStyles();
   const { setup } = useServices();
   const isInSetup = useIsInSetup();
-  const isShortWindow = useIsShortWindow();
+  // A restored shop takes only some of the steps.
+  const hasProgress = useShop(({ business }) => isInSetup && !business?.restoredAt);
   const skip = useAction(() => setup.finishSetup());
   const error = skip.errorMessage ?? errorMessage;
 
@@ -58,21 +57,9 @@ export function SetupFrame({
         )
       }
     >
-      {isInSetup && <StepProgress steps={STEPS} currentIndex={STEPS.indexOf(step)} />}
-      {headline ? (
-        <AppText
-          role="heading"
-          variant={isShortWindow ? 'figure' : 'headline'}
-          style={isInSetup && !isShortWindow && styles.headline}
-        >
-          {headline}
-        </AppText>
-      ) : null}
+      {hasProgress && <StepProgress steps={STEPS} currentIndex={STEPS.indexOf(step)} />}
+      {headline ? <StepHeadline text={headline} isBelowProgress={hasProgress} /> : null}
       {children}
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  headline: { marginTop: spacing.gutter, marginBottom: spacing.xs },
-}));

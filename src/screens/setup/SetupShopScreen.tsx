@@ -13,6 +13,7 @@ import { useAction } from '../../state/useAction';
 import { useForm } from '../../state/useForm';
 import { useShop } from '../../state/useShop';
 import { CurrencyList } from '../settings/CurrencyList';
+import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { SetupFrame } from './SetupFrame';
 
 export function SetupShopScreen({ navigation }: ScreenProps<'SetupShop'>): ReactElement {
@@ -25,6 +26,8 @@ export function SetupShopScreen({ navigation }: ScreenProps<'SetupShop'>): React
     defaultTaxRatePct: business ? String(business.defaultTaxRatePct) : '',
   });
   const { name, currency, defaultTaxRatePct } = form.values;
+  // Once the shop is stored, Welcome leads back to it.
+  const guard = useUnsavedChangesGuard(!business && form.isDirty);
 
   // The Account step can change the currency while this screen is lower in the stack.
   const [storedCurrency, setStoredCurrency] = useState(business?.currency);
@@ -92,6 +95,7 @@ export function SetupShopScreen({ navigation }: ScreenProps<'SetupShop'>): React
       >
         <CurrencyList selectedCode={currency} onSelect={selectCurrency} />
       </Sheet>
+      {guard.dialog}
     </SetupFrame>
   );
 }

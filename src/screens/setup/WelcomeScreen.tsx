@@ -1,67 +1,39 @@
-import { CommonActions } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lock from 'lucide-react-native/icons/lock';
 import Nfc from 'lucide-react-native/icons/nfc';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
-import type { Business } from '../../domain/business';
-import type { RouteName, ScreenProps } from '../../navigation/routes';
-import { useServices } from '../../state/ServicesProvider';
-import { useAction } from '../../state/useAction';
+import type { ScreenProps } from '../../navigation/routes';
 import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
+import { DiscardSetupDialog } from './DiscardSetupDialog';
+import { useResumeSetup } from './useResumeSetup';
 
-/** A restored shop already has what these ask for. */
-const NEW_SHOP_ROUTES: RouteName[] = ['SetupShop', 'SetupManager'];
-
-/** The further routes for each step, so that Back works after a restart too. */
-const RESUMED_ROUTES: Record<Business['setupStep'], RouteName[]> = {
-  manager: [],
-  recovery_code: ['SetupRecoveryCode'],
-  account: ['LinkAccount'],
-  terminal: ['LinkAccount', 'PairTerminal'],
-  done: [],
-};
-
-export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
-  const { setup, context } = useServices();
   const isShortWindow = useIsShortWindow();
-  const hasBegunSetup = useShop(({ business }) => business !== null);
+  const business = useShop((state) => state.business);
+  const resumeSetup = useResumeSetup();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const resumeSetup = useCallback(() => {
-    const { business } = context.store.getState();
-    if (!business) return;
-    const resumedRoutes = [
-      ...(business.restoredAt ? [] : NEW_SHOP_ROUTES),
-      ...RESUMED_ROUTES[business.setupStep],
-    ].map((name) => ({ name }));
-    const routes = [{ name: route.name, key: route.key }, ...resumedRoutes];
-    navigation.dispatch(CommonActions.reset({ index: resumedRoutes.length, routes }));
-  }, [context, navigation, route.key, route.name]);
-  useEffect(resumeSetup, [resumeSetup]);
-
-  const discard = useAction(async () => {
-    await setup.discardSetup();
+  function openRestore(): void {
     setIsConfirmingDiscard(false);
     navigation.navigate('Restore');
-  });
+  }
 
   return (
     <Screen
       footer={
         <>
-          {hasBegunSetup ? (
+          {business ? (
             <Button label="Continue setting up" onPress={resumeSetup} />
           ) : (
             <Button label="Set up your shop" onPress={() => navigation.navigate('SetupShop')} />
@@ -69,9 +41,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
           <Button
             variant="text"
             label="Restore from a backup"
-            onPress={() =>
-              hasBegunSetup ? setIsConfirmingDiscard(true) : navigation.navigate('Restore')
-            }
+            onPress={business ? () => setIsConfirmingDiscard(true) : openRestore}
           />
         </>
       }
@@ -104,17 +74,13 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
           />
         </Card>
       </View>
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        title="Discard this setup?"
-        message="The backup replaces the shop that you began to set up."
-        confirmLabel="Discard and restore"
-        isDestructive
-        isLoading={discard.isRunning}
-        error={discard.errorMessage}
-        onConfirm={() => discard.run()}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      {business && isConfirmingDiscard && (
+        <DiscardSetupDialog
+          business={business}
+          onDiscarded={openRestore}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -75,7 +75,7 @@ export class RestoreService {
     });
   }
 
-  /** Setup then continues with a new recovery code and the relink. */
+  /** Once the manager has signed in, Setup continues with a new recovery code and the relink. */
   async restoreBackup(
     review: BackupReview,
     request: RestoreRequest,
