@@ -70,7 +70,13 @@ function getPaymentKind(sale: Sale, payment: Payment): AttentionKind | null {
   return isPaymentBlocking(payment) ? 'payment_unresolved' : 'payment_abandoned';
 }
 
-function getRefundKind({ status, failure, abandonment }: Refund): AttentionKind | null {
+function getRefundKind({
+  status,
+  failure,
+  abandonment,
+  externalSettlement,
+}: Refund): AttentionKind | null {
+  if (status === 'pending' && externalSettlement) return null;
   if (status === 'pending') return abandonment ? 'refund_abandoned' : 'refund_pending';
   return failure?.isAcknowledged === false ? 'refund_failed' : null;
 }

@@ -36,6 +36,8 @@ export const refundSchema = z.object({
   ledgerId: z.string(),
   failure: postingSchema.extend({ message: z.string(), isAcknowledged: z.boolean() }).nullable(),
   abandonment: staffNoteSchema.nullable(),
+  /** Set when a manager confirms that the customer has the money of an abandoned refund. */
+  externalSettlement: staffNoteSchema.optional(),
   createdAt: timestampSchema,
 });
 export type Refund = z.infer<typeof refundSchema>;
@@ -72,4 +74,10 @@ export function createRefund(payment: Payment, fields: RefundFields): Refund {
 /** An abandoned refund is still looked up, but it blocks nothing. */
 export function isRefundBlocking(refund: Refund): boolean {
   return refund.status === 'pending' && refund.abandonment === null;
+}
+
+/** A refund that the provider acknowledged is followed to its end, even if it was settled. */
+export function isRefundActive(refund: Refund): boolean {
+  if (refund.status !== 'pending') return refund.failure?.isAcknowledged === false;
+  return refund.providerRefundRef !== null || !refund.externalSettlement;
 }

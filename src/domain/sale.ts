@@ -4,7 +4,7 @@ import { sumBy } from './arithmetic';
 import { amountMinorSchema, percentSchema, postingSchema, timestampSchema } from './fields';
 import { getAppliedMinor, isPaymentBlocking, paymentSchema, type Payment } from './payment';
 import { calculateSaleTotals, groupByTaxRate, type TaxedAmount } from './pricing';
-import { refundSchema, type Refund } from './refund';
+import { isRefundActive, refundSchema, type Refund } from './refund';
 
 export const discountSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('amount'), amountMinor: amountMinorSchema }),
@@ -111,9 +111,7 @@ export function isSaleActive(sale: Sale): boolean {
     sale.payments.some(
       (payment) => payment.resolution !== 'final' || getOwedMinor(sale, payment) > 0,
     ) ||
-    sale.refunds.some(
-      (refund) => refund.status === 'pending' || refund.failure?.isAcknowledged === false,
-    )
+    sale.refunds.some(isRefundActive)
   );
 }
 
@@ -140,5 +138,15 @@ export function replaceRefund(sale: Sale, refund: Refund): Sale {
   return replaceRefunds(
     sale,
     sale.refunds.map((other) => (other.id === refund.id ? refund : other)),
+  );
+}
+
+/** Whether the latest payment closed unpaid without the cashier cancelling it or editing the sale. */
+export function hasLatestPaymentLapsed(sale: Sale): boolean {
+  const payment = sale.payments.at(-1);
+  return (
+    payment?.saleRevision === sale.revision &&
+    payment.closeReason !== null &&
+    payment.closeReason !== 'seller'
   );
 }

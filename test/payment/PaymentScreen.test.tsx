@@ -143,6 +143,16 @@ describe('after a decline', () => {
 });
 
 describe('after the checkout has closed', () => {
+  it('says so on Sell when the checkout expired behind the idle lock', async () => {
+    const shop = await renderCart();
+    await pressCharge(shop, { kind: 'hold' });
+    await advanceTime(shop, 6 * MINUTE_MS);
+
+    await signIn(shop, 'maya');
+
+    expect(await screen.findByText('The last card payment didn’t go through.')).toBeOnTheScreen();
+  });
+
   it('sends a new idempotency key on Retry', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'buyer_cancels' });

@@ -150,6 +150,21 @@ describe('a card refund', () => {
     expect(listAttentionKinds()).toEqual(['refund_abandoned']);
   });
 
+  test('leaves the list when it is abandoned and then settled', async () => {
+    const { id } = await sendCardRefund('stay_pending');
+    await shop.clock.advanceBy(15 * MINUTE_MS);
+    await shop.services.refunds.abandonRefund(sale.id, id, 'Too slow');
+    await shop.services.refunds.settleAbandonedRefund(sale.id, id, 'Seen in the dashboard');
+    expect(listAttentionKinds()).toEqual([]);
+  });
+
+  test('cannot be settled before it is abandoned', async () => {
+    const { id } = await sendCardRefund('stay_pending');
+    await expect(
+      shop.services.refunds.settleAbandonedRefund(sale.id, id, 'Done'),
+    ).rejects.toMatchObject({ code: 'conflict' });
+  });
+
   test('is never resent after it is abandoned', async () => {
     const { id } = await sendCardRefund('lose_response');
     shop.setOnline(false);
@@ -284,6 +299,10 @@ test.each([
   ['settleExternally', () => shop.services.refunds.settleExternally(sale.id, 'payment', 'Cash')],
   ['acknowledgeFailure', () => shop.services.refunds.acknowledgeFailure(sale.id, 'refund')],
   ['abandonRefund', () => shop.services.refunds.abandonRefund(sale.id, 'refund', 'Too slow')],
+  [
+    'settleAbandonedRefund',
+    () => shop.services.refunds.settleAbandonedRefund(sale.id, 'refund', 'Done'),
+  ],
 ])('%s refuses a cashier', async (_name, callService) => {
   sale = await shop.sellByCash(500);
   shop.signIn('tom');

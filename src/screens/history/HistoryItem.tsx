@@ -20,7 +20,7 @@ import { useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { formatLineNames } from '../sell/cartLabels';
-import { getOpenSaleStatus } from '../sell/OpenSalesScreen';
+import { getOpenSaleStatus } from '../shared/openSaleStatus';
 import { ENTRY_MODE_ICONS } from '../shared/entryModeIcons';
 import type { HistoryListItem } from './historyListItems';
 import { getRowBadge } from './saleStatusBadges';

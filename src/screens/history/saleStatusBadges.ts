@@ -1,6 +1,6 @@
 import type { BadgeProps } from '../../components/Badge';
 import type { Sale, SaleStatus } from '../../domain/sale';
-import { getOpenSaleStatus } from '../sell/OpenSalesScreen';
+import { getOpenSaleStatus } from '../shared/openSaleStatus';
 
 type ClosedSaleStatus = Exclude<SaleStatus, 'draft' | 'pending'>;
 

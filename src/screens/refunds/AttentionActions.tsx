@@ -33,8 +33,9 @@ export function AttentionActions({ item }: ActionsProps): ReactElement | null {
     case 'payment_unresolved':
     case 'refund_pending':
       return <UnresolvedActions item={item} />;
-    case 'payment_abandoned':
     case 'refund_abandoned':
+      return <AbandonedRefundActions item={item} />;
+    case 'payment_abandoned':
       return null;
   }
 }
@@ -75,7 +76,7 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
       <ConfirmDialog
         isVisible={dialog === 'repay'}
         title={`Refund ${amount}?`}
-        message={`${warning}It goes back to ${formatDestination(item.payment)}. This can’t be undone.`}
+        message={`${warning}It goes back to ${formatDestination(item.payment)}, less anything already refunded outside Tillway. This can’t be undone.`}
         confirmLabel="Confirm refund"
         isLoading={repay.isRunning}
         error={repay.errorMessage}
@@ -111,6 +112,30 @@ function FailedRefundActions({ item }: ActionsProps): ReactElement {
         label="Mark as seen"
         isLoading={acknowledge.isRunning}
         onPress={acknowledge.run}
+      />
+    </>
+  );
+}
+
+function AbandonedRefundActions({ item }: ActionsProps): ReactElement {
+  const { refunds } = useServices();
+  const [isSettling, setIsSettling] = useState(false);
+  return (
+    <>
+      <Button
+        isCompact
+        variant="secondary"
+        label="Mark as settled"
+        onPress={() => setIsSettling(true)}
+      />
+      <ReasonDialog
+        isVisible={isSettling}
+        title="Mark this refund as settled?"
+        message="Only do this once you’ve checked that the customer has the money."
+        fieldLabel="How was it settled?"
+        confirmLabel="Confirm settled"
+        onSubmit={(reason) => refunds.settleAbandonedRefund(item.sale.id, item.recordId, reason)}
+        onClose={() => setIsSettling(false)}
       />
     </>
   );

@@ -48,9 +48,10 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
   );
 }
 
-function getBadge({ status, abandonment }: Refund): BadgeProps {
+function getBadge({ status, abandonment, externalSettlement }: Refund): BadgeProps {
   if (status === 'completed') return { label: 'Completed', tone: 'success' };
   if (status === 'failed') return { label: 'Failed', tone: 'danger' };
+  if (externalSettlement) return { label: 'Settled', tone: 'neutral' };
   return abandonment
     ? { label: 'Abandoned', tone: 'neutral' }
     : { label: 'Pending', tone: 'warning' };

@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/shallow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
-import { getDueMinor } from '../../domain/sale';
+import { getDueMinor, hasLatestPaymentLapsed } from '../../domain/sale';
 import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useFormatMoney, useShop } from '../../state/useShop';
 import { DoubleTapGuard } from '../shared/DoubleTapGuard';
@@ -33,6 +33,9 @@ export function CheckoutActions(): ReactElement {
   return (
     <>
       {checkout.errorMessage ? <Notice tone="danger" text={checkout.errorMessage} /> : null}
+      {cart && hasLatestPaymentLapsed(cart) && !checkout.errorMessage && (
+        <Notice tone="warning" text="The last card payment didn’t go through." />
+      )}
       {cart && refusal && !isFree && <ChargeRefusalRow refusal={refusal} />}
       {isFree ? (
         <Button

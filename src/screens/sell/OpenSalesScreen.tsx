@@ -1,19 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/shallow';
 
 import { AppText } from '../../components/AppText';
 import { CardRow } from '../../components/CardRow';
 import { EmptyState } from '../../components/EmptyState';
-import type { IconComponent } from '../../components/IconComponent';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { formatRelativeDateTime } from '../../domain/dateLabels';
-import { findBlockingPayment, getDueMinor, getPaidMinor, type Sale } from '../../domain/sale';
+import { getDueMinor, getPaidMinor, type Sale } from '../../domain/sale';
 import { getStaffName } from '../../domain/staff';
 import { getFirstName } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +19,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
-import type { Tone } from '../../theme/theme';
+import { getOpenSaleStatus } from '../shared/openSaleStatus';
 import { useBackButton } from '../shared/useBackButton';
 import { formatLineNames } from './cartLabels';
 import { useOpenCart } from './useOpenCart';
@@ -89,12 +86,6 @@ function OpenSaleRow({ sale, onPress }: { sale: Sale; onPress: () => void }): Re
       onPress={onPress}
     />
   );
-}
-
-export function getOpenSaleStatus(sale: Sale): { label: string; tone: Tone; icon: IconComponent } {
-  if (findBlockingPayment(sale)) return { label: 'Checking', tone: 'warning', icon: RefreshCw };
-  if (getPaidMinor(sale) > 0) return { label: 'Part paid', tone: 'accent', icon: Split };
-  return { label: sale.isCashOnly ? 'Cash only' : 'Saved', tone: 'neutral', icon: CirclePause };
 }
 
 const useStyles = createStyles(({ spacing }) => ({ list: { paddingBottom: spacing.gutter } }));

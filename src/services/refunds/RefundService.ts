@@ -121,6 +121,19 @@ export class RefundService {
     });
   }
 
+  /** Records that the customer has the money of an abandoned refund. It changes no total. */
+  settleAbandonedRefund(saleId: string, refundId: string, reason: string): Promise<void> {
+    return this.updateSale(saleId, (sale, staffId) => {
+      const refund = sale.refunds.find(({ id }) => id === refundId);
+      if (refund?.status !== 'pending' || !refund.abandonment)
+        throw new AppError('conflict', 'This refund no longer needs settling.');
+      return replaceRefund(sale, {
+        ...refund,
+        externalSettlement: this.createNote(staffId, reason),
+      });
+    });
+  }
+
   /** Commits the refunds with their idempotency keys, and only then sends those to cards. */
   private async issueRefunds(
     request: Pick<SaleRefundRequest, 'saleId' | 'reason' | 'shiftId'>,
