@@ -119,6 +119,14 @@ describe('Serve next customer', () => {
   });
 });
 
+test('Take cash instead is refused once a part payment has been approved', async () => {
+  await shop.chargeCard({ kind: 'approve' }, 200);
+
+  await expect(shop.services.unresolvedPayments.takeCashInstead()).rejects.toThrow(
+    'no longer being checked',
+  );
+});
+
 describe('Take cash instead', () => {
   beforeEach(async () => {
     await chargeUncancellable();

@@ -48,6 +48,7 @@ export class UnresolvedPaymentService {
    */
   takeCashInstead(): Promise<void> {
     return this.releaseTill((transaction, sale) => {
+      if (!findBlockingPayment(sale)) throw createAlreadyResolvedError();
       const draft = createDraftSale({
         id: this.context.database.allocateSaleId(),
         staffId: requireStaff(transaction.state).id,
@@ -71,8 +72,7 @@ export class UnresolvedPaymentService {
       const staffId = requireManager(transaction.state).id;
       const sale = await transaction.getSale(saleId);
       const blockingPayment = findBlockingPayment(sale);
-      if (!blockingPayment)
-        throw new AppError('conflict', 'This payment is no longer being checked.');
+      if (!blockingPayment) throw createAlreadyResolvedError();
       if (!isOldEnoughToAbandon(blockingPayment.createdAt, clock.getEpochMs())) {
         throw new AppError('conflict', 'A payment can be abandoned 15 minutes after it was sent.');
       }
@@ -100,4 +100,8 @@ export class UnresolvedPaymentService {
       if (payment) void this.tracker.lookUp(payment);
     });
   }
+}
+
+function createAlreadyResolvedError(): AppError {
+  return new AppError('conflict', 'This payment is no longer being checked.');
 }

@@ -79,6 +79,8 @@ async function fetchAndParse<Value>(
   const response = await fetch(buildUrl(configuration, request.path, request.query), {
     method: request.method,
     headers: {
+      // On iOS a cached response could hide an approval, and would keep card details on disk.
+      'Cache-Control': 'no-cache, no-store',
       'Content-Type': 'application/json',
       'Square-Version': SQUARE_VERSION,
       ...(accessToken !== null && { Authorization: `Bearer ${accessToken}` }),
