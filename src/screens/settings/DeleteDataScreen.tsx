@@ -19,6 +19,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
   const { settings } = useServices();
   const backupSummary = useBackupSummary();
   const [confirmationText, setConfirmationText] = useState('');
+  const isConfirmed = deleteConfirmationSchema.safeParse(confirmationText).success;
   const deleteAll = useAction(() => settings.deleteAllData(confirmationText));
 
   return (
@@ -28,18 +29,13 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
       footer={
         <>
           {deleteAll.errorMessage ? <Notice tone="danger" text={deleteAll.errorMessage} /> : null}
-          <TextField
-            label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
-            value={confirmationText}
-            onChangeText={setConfirmationText}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
           <Button
             variant="danger"
             label="Delete everything"
             isLoading={deleteAll.isRunning}
-            isDisabled={!deleteConfirmationSchema.safeParse(confirmationText).success}
+            disabledReason={
+              isConfirmed ? null : `Type ${DELETE_CONFIRMATION_WORD} in the box at the end`
+            }
             onPress={() => deleteAll.run()}
           />
         </>
@@ -60,6 +56,14 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
           onPress={() => navigation.navigate('Backup')}
         />
       </Card>
+      {/* Last in the content, so that a small screen shows each warning on the way to it. */}
+      <TextField
+        label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </Screen>
   );
 }

@@ -17,6 +17,16 @@ import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { DiscardSetupDialog } from './DiscardSetupDialog';
 import { useResumeSetup } from './useResumeSetup';
 
+const FEATURES = [
+  { icon: Nfc, title: 'Chip, contactless and phones', subtitle: 'No amounts to retype' },
+  {
+    icon: ChartColumn,
+    title: 'Shifts, refunds and reports',
+    subtitle: 'Close the day in a minute',
+  },
+  { icon: Lock, title: 'Your sales stay on this device', subtitle: 'No tracking, no subscription' },
+];
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
@@ -46,7 +56,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </>
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isShortWindow && styles.compact]}>
         <Logo size={isShortWindow ? 48 : 72} />
         <View style={styles.introduction}>
           <AppText role="heading" variant={isShortWindow ? 'headline' : 'display'}>
@@ -57,21 +67,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </AppText>
         </View>
         <Card isDivided>
-          <ListRow
-            icon={Nfc}
-            title="Chip, contactless and phones"
-            subtitle="No amounts to retype"
-          />
-          <ListRow
-            icon={ChartColumn}
-            title="Shifts, refunds and reports"
-            subtitle="Close the day in a minute"
-          />
-          <ListRow
-            icon={Lock}
-            title="Your sales stay on this device"
-            subtitle="No tracking, no subscription"
-          />
+          {FEATURES.map(({ icon, title, subtitle }) => (
+            <ListRow key={title} icon={icon} title={title} subtitle={!isShortWindow && subtitle} />
+          ))}
         </Card>
       </View>
       {business && isConfirmingDiscard && (
@@ -87,5 +85,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  compact: { gap: spacing.gap },
   introduction: { gap: spacing.gap },
 }));

@@ -11,9 +11,11 @@ import { ROLE_LABELS, type Staff } from '../../domain/staff';
 import { formatCount } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useShop } from '../../state/useShop';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { useBackButton } from '../shared/useBackButton';
 
 export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const backButton = useBackButton();
   const staff = useShop((state) => state.staff);
   const signedInId = useShop(({ session }) => session?.staffId);
@@ -27,7 +29,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactElement 
         title={name}
         titleTone={active ? 'primary' : 'secondary'}
         subtitle={id === signedInId ? `${ROLE_LABELS[role]} · You` : ROLE_LABELS[role]}
-        leading={<Avatar name={name} size={40} />}
+        leading={!isNarrowWindow && <Avatar name={name} size={40} />}
         badge={active && pinHash === null ? { label: 'PIN needed', tone: 'warning' } : undefined}
         hasChevron
         onPress={() => navigation.navigate('StaffEditor', { staffId: id })}
