@@ -22,13 +22,16 @@ const colourSyntax = {
   message: 'Use a colour token from src/theme.',
 };
 
-const oversizedPackages = ['lucide-react-native', '@expo-google-fonts/inter', 'date-fns'].map(
-  (name) => ({
-    name,
-    allowTypeImports: true,
-    message: 'Import from a subpath: the package root adds every module to the bundle.',
-  }),
-);
+const oversizedPackages = [
+  'lucide-react-native',
+  '@expo-google-fonts/inter',
+  'date-fns',
+  'react-native-calendars',
+].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import from a subpath: the package root adds every module to the bundle.',
+}));
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', 'coverage', 'test-results', '**/.expo']),

@@ -80,6 +80,7 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RoutePa
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges with React Navigation's declaration.
     interface RootParamList extends RouteParameters {}
   }
 }

@@ -9,9 +9,9 @@ import type { KeyValueStore } from '../platform/interfaces';
 import { getNextManifest, getNextState, listDerivedEntries, listRecordEntries } from './commit';
 import { DerivedDataBuilder } from './DerivedDataBuilder';
 import { CorruptDerivedDataError, JsonStore, type RecordEntries } from './JsonStore';
-import { DERIVED_DATA_VERSION, getSaleKey, MANIFEST_KEY } from './keys';
+import { DERIVED_DATA_VERSION, getSaleKey, listSaleIds, MANIFEST_KEY } from './keys';
 import { loadShop, readSales } from './loadShop';
-import { setMembership } from './manifest';
+import { setMembership, type Manifest } from './manifest';
 import { createEmptyShopState, type ShopStore } from './ShopState';
 import { ShopWriter, type CompleteShopRecords } from './ShopWriter';
 import { createMissingSaleError, Transaction, type StagedChanges } from './Transaction';
@@ -159,21 +159,24 @@ export class Database {
     const { nextSaleId } = this.store.getState().manifest;
     const builder = new DerivedDataBuilder(this.jsonStore, { hasOutdatedData: true });
     try {
-      await this.saveDerivedDataVersion(null);
+      await this.updateManifest({ derivedDataVersion: null });
       for (let firstId = 1; firstId < nextSaleId; firstId += SALES_PER_BATCH) {
         this.store.setState({ rebuildProgress: firstId / nextSaleId });
         const saleIds = createRange(firstId, firstId + SALES_PER_BATCH).map(String);
         await builder.addSales(await readSales(this.jsonStore, saleIds));
       }
       await builder.flushEntries();
-      await this.saveDerivedDataVersion(DERIVED_DATA_VERSION);
+      await this.updateManifest({
+        derivedDataVersion: DERIVED_DATA_VERSION,
+        omittedSaleIds: listSaleIds(this.store.getState().unreadableKeys),
+      });
     } finally {
       this.store.setState({ rebuildProgress: null });
     }
   }
 
-  private async saveDerivedDataVersion(derivedDataVersion: number | null): Promise<void> {
-    const manifest = { ...this.store.getState().manifest, derivedDataVersion };
+  private async updateManifest(fields: Partial<Manifest>): Promise<void> {
+    const manifest = { ...this.store.getState().manifest, ...fields };
     await this.writeEntries(new Map([[MANIFEST_KEY, manifest]]));
     this.store.setState({ manifest });
   }

@@ -4,16 +4,21 @@ import type { Day } from '../domain/timestamp';
 export const STORAGE_VERSION = 1;
 
 /** Raise it when the format of derived data changes. That data is rebuilt, never migrated. */
-export const DERIVED_DATA_VERSION = 3;
+export const DERIVED_DATA_VERSION = 1;
 
 export const BUSINESS_KEY = 'business';
 export const MANIFEST_KEY = 'manifest';
 export const STAFF_KEY = 'staff';
 export const TERMINALS_KEY = 'terminals';
 export const CATEGORIES_KEY = 'categories';
+const SALE_KEY_PREFIX = 'sale/';
 
 export const getProductChunkKey = (chunkIndex: number): string => `products/${chunkIndex}`;
-export const getSaleKey = (saleId: string): string => `sale/${saleId}`;
+export const getSaleKey = (saleId: string): string => SALE_KEY_PREFIX + saleId;
+export const listSaleIds = (keys: readonly string[]): string[] =>
+  keys
+    .filter((key) => key.startsWith(SALE_KEY_PREFIX))
+    .map((key) => key.slice(SALE_KEY_PREFIX.length));
 export const getShiftKey = (shiftId: string): string => `shift/${shiftId}`;
 
 export const getHistoryPageKey = (pageIndex: number): string => `derived/history/${pageIndex}`;

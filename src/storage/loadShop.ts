@@ -75,8 +75,10 @@ async function loadListedRecords(
   jsonStore: JsonStore,
   manifest: Manifest,
 ): Promise<Partial<ShopState>> {
-  const { activeSaleIds, cartSaleId, openShiftIds, productChunkCount } = manifest;
-  const saleIds = new Set(cartSaleId === null ? activeSaleIds : [...activeSaleIds, cartSaleId]);
+  const { activeSaleIds, omittedSaleIds, cartSaleId, openShiftIds, productChunkCount } = manifest;
+  // Reading an omitted sale reports it again, so that the totals keep their warning.
+  const saleIds = new Set([...activeSaleIds, ...omittedSaleIds]);
+  if (cartSaleId !== null) saleIds.add(cartSaleId);
   const [productChunks, sales, openShifts] = await Promise.all([
     jsonStore.readRecords(
       createRange(0, productChunkCount).map(getProductChunkKey),

@@ -7,6 +7,8 @@ export const manifestSchema = z.object({
   storageVersion: z.int(),
   /** Null while the derived data is being rebuilt. */
   derivedDataVersion: z.int().nullable(),
+  /** The sales that the latest rebuild could not read, and which the totals therefore omit. */
+  omittedSaleIds: z.array(z.string()),
   nextSaleId: z.int(),
   nextShiftId: z.int(),
   /** The count of paid and voided sales, which is the next index in the history. */
@@ -22,6 +24,7 @@ export function createEmptyManifest(): Manifest {
   return {
     storageVersion: STORAGE_VERSION,
     derivedDataVersion: DERIVED_DATA_VERSION,
+    omittedSaleIds: [],
     nextSaleId: 1,
     nextShiftId: 1,
     nextSequenceNo: 0,

@@ -157,6 +157,16 @@ describe('an unreadable record', () => {
     expect(getValues().get('sale/251')).toBe(truncatedText);
   });
 
+  test('that a rebuild left out of the totals is reported again after a restart', async () => {
+    truncateValue('sale/7');
+    updateManifest({ derivedDataVersion: null });
+    await shop.restart();
+
+    await shop.restart();
+
+    expect(shop.state.unreadableKeys).toEqual(['sale/7']);
+  });
+
   test('of products is kept when another product is added', async () => {
     const product = { ...shop.state.products[0]!, id: 'new-product' };
     const truncatedText = truncateValue('products/0');

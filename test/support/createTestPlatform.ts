@@ -88,5 +88,3 @@ export function createTestPlatform(
     deviceInfo: { appVersion: '1.0.0', regionCurrency: 'EUR' as string | null },
   } satisfies DevicePlatform;
 }
-
-export type TestPlatform = ReturnType<typeof createTestPlatform>;

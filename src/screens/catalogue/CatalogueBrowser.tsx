@@ -9,7 +9,6 @@ import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
 import type { Product } from '../../domain/product';
 import { prepareProductSearch, searchProducts } from '../../domain/productSearch';
-import { useValueWhileFocused } from '../shared/useValueWhileFocused';
 import { CatalogueList } from './CatalogueList';
 import { createListItems } from './catalogueListItems';
 import { useSortedCategories } from './useSortedCategories';
@@ -17,7 +16,7 @@ import { useSortedCategories } from './useSortedCategories';
 const SEARCH_DEBOUNCE_MS = 150;
 
 export function CatalogueBrowser({ products }: { products: Product[] }): ReactElement {
-  const categories = useValueWhileFocused(useSortedCategories());
+  const categories = useSortedCategories();
   const [searchText, setSearchText] = useState('');
   const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -10,13 +10,12 @@ import { MAX_PRODUCT_COUNT, PRODUCT_LIMIT_MESSAGE } from '../../domain/catalogue
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsManager, useShop } from '../../state/useShop';
 import { useBackButton } from '../shared/useBackButton';
-import { useValueWhileFocused } from '../shared/useValueWhileFocused';
 import { CatalogueBrowser } from './CatalogueBrowser';
 import { CatalogueMenu } from './CatalogueMenu';
 
 export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): ReactElement {
   const isManager = useIsManager();
-  const products = useValueWhileFocused(useShop((state) => state.products));
+  const products = useShop((state) => state.products);
   const productCount = products.length;
   const importAction = {
     label: 'Import CSV',

@@ -30,7 +30,7 @@ const SECTIONS: readonly ArticleSection[] = [
     title: 'What you share',
     paragraphs: [
       'Tillway sends receipts, reports and backups only when you share or print them. A backup has no PINs or account key, but anyone who has the file can read your sales, so keep it safe.',
-      'An iPhone or iPad also includes your shop’s records in its own iCloud or computer backup, if you use one.',
+      'Tillway asks this device to leave your shop’s records out of its own cloud backup, so make backups from Settings.',
     ],
   },
   {

@@ -1,16 +1,17 @@
 import { format } from 'date-fns/format';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+// The package root adds lodash and recyclerlistview, which exceed the bytecode budget.
+import Calendar from 'react-native-calendars/src/calendar';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { createRange, splitIntoChunks } from '../../domain/collections';
-import { countDays, getMonthRange, shiftDay, type DayRange } from '../../domain/dayRange';
+import { listDays, type DayRange } from '../../domain/dayRange';
 import { getMonth, type Day } from '../../domain/timestamp';
 import { useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
@@ -21,67 +22,58 @@ interface RangeCalendarProps {
   onDayPress: (day: Day) => void;
 }
 
+const MONDAY = 1;
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const DAYS_PER_WEEK = WEEKDAY_LABELS.length;
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 /** A month of days up to today, with `range` highlighted. */
 export function RangeCalendar({ range, onDayPress }: RangeCalendarProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const isShortWindow = useIsShortWindow();
-  const [month, setMonth] = useState(() => getMonthRange(range?.lastDay ?? today));
+  const markedDates = Object.fromEntries(
+    (range ? listDays(range) : []).map((day) => [
+      day,
+      { selected: true, startingDay: day === range?.firstDay, endingDay: day === range?.lastDay },
+    ]),
+  );
   return (
-    <View style={!isShortWindow && styles.sixWeeks}>
-      <MonthHeader month={month} onChange={setMonth} />
-      {listWeeks(month).map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((day) =>
-            getMonth(day) === getMonth(month.firstDay) ? (
-              <DayCell key={day} day={day} range={range} onPress={onDayPress} />
-            ) : (
-              <View key={day} style={styles.fill} />
-            ),
-          )}
-        </View>
-      ))}
-    </View>
+    <Calendar
+      current={range?.lastDay ?? today}
+      firstDay={MONDAY}
+      maxDate={today}
+      hideExtraDays
+      markedDates={markedDates}
+      customHeader={MonthHeader}
+      dayComponent={DayCell}
+      theme={CALENDAR_THEME}
+      style={[styles.calendar, !isShortWindow && styles.sixWeeks]}
+      onDayPress={({ dateString }) => onDayPress(dateString)}
+    />
   );
-}
-
-/** The weeks, from Monday to Sunday, that cover `month`. */
-function listWeeks(month: DayRange): Day[][] {
-  const leadingDayCount = getISODay(parseISO(month.firstDay)) - 1;
-  const weekCount = Math.ceil((leadingDayCount + countDays(month)) / DAYS_PER_WEEK);
-  const days = createRange(0, weekCount * DAYS_PER_WEEK).map((index) =>
-    shiftDay(month.firstDay, index - leadingDayCount),
-  );
-  return splitIntoChunks(days, DAYS_PER_WEEK);
 }
 
 interface MonthHeaderProps {
-  month: DayRange;
-  onChange: (month: DayRange) => void;
+  month: { toString(pattern: string): string };
+  addMonth: (monthCount: number) => void;
 }
 
-function MonthHeader({ month, onChange }: MonthHeaderProps): ReactElement {
+/** Replaces the library's header, whose arrows have no accessible name. */
+function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
   const styles = useStyles();
-  const isCurrentMonth = month.lastDay >= useToday();
+  const isCurrentMonth = month.toString('yyyy-MM') >= getMonth(useToday());
   return (
     <View>
       <View style={styles.row}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous month"
-          onPress={() => onChange(getMonthRange(shiftDay(month.firstDay, -1)))}
-        />
+        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => addMonth(-1)} />
         <AppText role="heading" variant="title" align="center" style={styles.fill}>
-          {format(parseISO(month.firstDay), 'MMMM yyyy')}
+          {month.toString('MMMM yyyy')}
         </AppText>
         <IconButton
           icon={ChevronRight}
           label="Next month"
           isDisabled={isCurrentMonth}
-          onPress={() => onChange(getMonthRange(shiftDay(month.lastDay, 1)))}
+          onPress={() => addMonth(1)}
         />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
@@ -103,35 +95,32 @@ function MonthHeader({ month, onChange }: MonthHeaderProps): ReactElement {
 }
 
 interface DayCellProps {
-  day: Day;
-  range: DayRange | null;
-  onPress: (day: Day) => void;
+  date?: DateData;
+  marking?: { selected?: boolean; startingDay?: boolean; endingDay?: boolean };
+  onPress?: (date?: DateData) => void;
 }
 
-function DayCell({ day, range, onPress }: DayCellProps): ReactElement {
+function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactElement | null {
   const styles = useStyles();
   const today = useToday();
-  const date = parseISO(day);
-  const isFuture = day > today;
-  const isToday = day === today;
-  const isSelected = range !== null && range.firstDay <= day && day <= range.lastDay;
-  const isFirstDay = day === range?.firstDay;
-  const isLastDay = day === range?.lastDay;
-  const isEndpoint = isFirstDay || isLastDay;
+  if (!date) return null;
+  const isFuture = date.dateString > today;
+  const isToday = date.dateString === today;
+  const isEndpoint = marking.startingDay || marking.endingDay;
   const unselectedTone = isToday ? 'accent' : 'primary';
   return (
     <Touchable
       role="checkbox"
-      aria-label={format(date, 'EEEE d MMMM yyyy')}
-      aria-checked={isSelected}
+      aria-label={format(parseISO(date.dateString), 'EEEE d MMMM yyyy')}
+      aria-checked={marking.selected ?? false}
       disabled={isFuture}
-      onPress={() => onPress(day)}
+      onPress={() => onPress?.(date)}
       style={[
         styles.day,
-        isSelected && styles.selectedDay,
+        marking.selected && styles.selectedDay,
         isEndpoint && styles.endpoint,
-        isFirstDay && styles.firstDay,
-        isLastDay && styles.lastDay,
+        marking.startingDay && styles.firstDay,
+        marking.endingDay && styles.lastDay,
         isFuture && styles.futureDay,
       ]}
     >
@@ -140,21 +129,21 @@ function DayCell({ day, range, onPress }: DayCellProps): ReactElement {
         tone={isEndpoint ? 'onButton' : unselectedTone}
         isTabular
       >
-        {date.getDate()}
+        {date.day}
       </AppText>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
   // The height of the longest month, so that the arrows stay under the thumb while paging.
   sixWeeks: { minHeight: 372 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  week: { flexDirection: 'row', marginVertical: 1 },
   weekdays: { paddingVertical: spacing.xs },
   fill: { flex: 1 },
   day: {
-    flex: 1,
+    alignSelf: 'stretch',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,12 +18,12 @@ import { useLeaveOptionalStep } from './useLeaveOptionalStep';
 
 export function LinkAccountScreen({ navigation }: ScreenProps<'LinkAccount'>): ReactElement {
   const { setup, context } = useServices();
-  const { linkedAt, restoredAt } = useBusiness();
+  const { linkedAt } = useBusiness();
   const isInSetup = useIsInSetup();
 
   async function continueAfterLink(): Promise<void> {
     const hasTerminal = listPairedTerminals(context.store.getState().terminals).length > 0;
-    if (isInSetup && restoredAt && hasTerminal) {
+    if (isInSetup && hasTerminal) {
       await setup.finishSetup();
     } else if (isInSetup) {
       await setup.completeAccountStep();
