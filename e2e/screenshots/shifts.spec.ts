@@ -126,7 +126,7 @@ test('closing with problems', async ({ page, openApp, captureScreen }) => {
   await captureScreen('shift-stale');
   await clickButton(page, 'Back');
   await clickButton(page, /^Shifts/);
-  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await expect(page.getByText('Couldn’t load this shift')).toBeVisible();
   await captureScreen('shift-error');
 });
 

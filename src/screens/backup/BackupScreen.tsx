@@ -16,9 +16,9 @@ import type { BackupResult } from '../../services/backup/BackupService';
 import { useServices } from '../../state/ServicesProvider';
 import { useBackupSummary } from '../settings/useBackupSummary';
 import { useBackButton } from '../shared/useBackButton';
+import { useLongTask } from '../shared/useLongTask';
 import { BackupCountRows } from './BackupCountRows';
 import { TaskFooter } from './TaskFooter';
-import { useLongTask } from './useLongTask';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { backup } = useServices();

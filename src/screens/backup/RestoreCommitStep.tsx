@@ -12,9 +12,9 @@ import { createReceiptNoSchema } from '../../domain/restoreNumbers';
 import type { BackupReview } from '../../services/backup/RestoreService';
 import { useServices } from '../../state/ServicesProvider';
 import { useForm } from '../../state/useForm';
+import { useLongTask } from '../shared/useLongTask';
 import { RestoreFrame } from './RestoreFrame';
 import { TaskFooter } from './TaskFooter';
-import { useLongTask } from './useLongTask';
 
 interface RestoreCommitStepProps {
   review: BackupReview;

@@ -10,9 +10,9 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { BackupReview } from '../../services/backup/RestoreService';
 import { useServices } from '../../state/ServicesProvider';
+import { useLongTask } from '../shared/useLongTask';
 import { RestoreFrame } from './RestoreFrame';
 import { TaskFooter } from './TaskFooter';
-import { useLongTask } from './useLongTask';
 
 export function RestoreFileStep({
   onReview,

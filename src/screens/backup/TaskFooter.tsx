@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
-import type { LongTask } from './useLongTask';
+import { ProgressCard } from '../shared/ProgressCard';
+import type { LongTask } from '../shared/useLongTask';
 
 interface TaskFooterProps {
   task: LongTask<[]>;
@@ -23,9 +22,7 @@ export function TaskFooter({
   if (task.progress !== null) {
     return (
       <>
-        <Card title={progressTitle} trailingText={`${Math.round(task.progress * 100)}%`}>
-          <ProgressBar fraction={task.progress} label={progressTitle} />
-        </Card>
+        <ProgressCard title={progressTitle} fraction={task.progress} />
         <Button label="Cancel" variant="secondary" onPress={task.cancel} />
       </>
     );

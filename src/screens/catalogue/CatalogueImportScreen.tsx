@@ -2,11 +2,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
+import { ProgressCard } from '../shared/ProgressCard';
 import { useBackButton } from '../shared/useBackButton';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportResultStep } from './ImportResultStep';
@@ -48,13 +47,7 @@ export function CatalogueImportScreen({
 
 function ImportStatus({ flow }: { flow: CatalogueImport }): ReactElement | null {
   const { progress, chooseFile, assignColumns, commit } = flow;
-  if (progress !== null) {
-    return (
-      <Card title="Reading the file…" trailingText={`${Math.round(progress * 100)}%`}>
-        <ProgressBar fraction={progress} label="Reading the file" />
-      </Card>
-    );
-  }
+  if (progress !== null) return <ProgressCard title="Reading the file…" fraction={progress} />;
   if (commit.errorMessage)
     return <Notice tone="danger" title="Nothing was imported" text={commit.errorMessage} />;
   const errorMessage = chooseFile.errorMessage ?? assignColumns.errorMessage;

@@ -24,7 +24,7 @@ export const CatalogueList = memo(function CatalogueList({
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      renderItem={({ item, index }) => <CatalogueRow item={item} isTop={index === 0} />}
+      renderItem={({ item, index }) => <CatalogueRow item={item} isFirstItem={index === 0} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -34,7 +34,13 @@ export const CatalogueList = memo(function CatalogueList({
   );
 });
 
-function CatalogueRow({ item, isTop }: { item: CatalogueListItem; isTop: boolean }): ReactElement {
+function CatalogueRow({
+  item,
+  isFirstItem,
+}: {
+  item: CatalogueListItem;
+  isFirstItem: boolean;
+}): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const currency = useCurrency();
@@ -46,7 +52,7 @@ function CatalogueRow({ item, isTop }: { item: CatalogueListItem; isTop: boolean
       <SectionHeader
         title={item.title}
         trailingText={formatCount(item.productCount, 'product')}
-        style={[styles.heading, isTop && styles.topHeading]}
+        style={[styles.heading, isFirstItem && styles.firstHeading]}
       />
     );
   }
@@ -75,5 +81,5 @@ function CatalogueRow({ item, isTop }: { item: CatalogueListItem; isTop: boolean
 const useStyles = createStyles(({ spacing }) => ({
   content: { paddingBottom: spacing.gap },
   heading: { paddingTop: spacing.gutter, paddingBottom: spacing.sm },
-  topHeading: { paddingTop: spacing.xs },
+  firstHeading: { paddingTop: spacing.xs },
 }));

@@ -27,7 +27,7 @@ export function CategoriesScreen(): ReactElement {
   const { catalogue } = useServices();
   const products = useShop((state) => state.products);
   const storedCategories = useSortedCategories();
-  // Shown until the write settles, so that a dropped row does not jump back first.
+  // Shown until the write settles, so that a dropped row does not return to its old index first.
   const [pendingCategories, setPendingCategories] = useState<Category[] | null>(null);
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const categories = pendingCategories ?? storedCategories;

@@ -22,7 +22,7 @@ export function ImportResultStep({ result, onDone }: ImportResultStepProps): Rea
   const styles = useStyles();
   return (
     <Screen footer={<Button label="View catalogue" onPress={onDone} />}>
-      <View style={styles.hero}>
+      <View style={styles.header}>
         <StatusHalo icon={Check} tone="success" motion="pop" />
         <AppText role="heading" variant="headline" align="center">
           Import complete
@@ -42,5 +42,5 @@ export function ImportResultStep({ result, onDone }: ImportResultStepProps): Rea
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  hero: { alignItems: 'center', gap: spacing.gap, paddingVertical: spacing.lg },
+  header: { alignItems: 'center', gap: spacing.gap, paddingVertical: spacing.lg },
 }));

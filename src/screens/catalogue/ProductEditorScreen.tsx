@@ -21,7 +21,7 @@ import { ProductFormFields } from './ProductFormFields';
 export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): ReactElement {
   const productId = route.params?.productId;
   const { catalogue } = useServices();
-  // The catalogue as it was on opening: after a save, a new product would clash with its own SKU.
+  // The catalogue as it was on opening: after a save, a new product would conflict with its own SKU.
   const [products] = useState(useShop((state) => state.products));
   const schema = useMemo(() => createProductFormSchema(products, productId), [products, productId]);
   const initialValues = useInitialValues(productId);

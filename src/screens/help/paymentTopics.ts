@@ -143,6 +143,13 @@ export const PAYMENT_TOPICS: readonly HelpTopic[] = [
           'A refund counts on the day you give it. It never changes an earlier day or Z-report.',
         ],
       },
+      {
+        title: 'If a refund stays pending',
+        paragraphs: [
+          'Don’t refund again. After 15 minutes, a manager can find it under “Needs attention” and tap “Abandon”, so that it isn’t sent again.',
+          'Check in your Square Dashboard that the customer has the money, then tap “Mark as settled”.',
+        ],
+      },
     ],
   },
   {

@@ -13,15 +13,15 @@ import { formatCardLabel } from '../../domain/card';
 import { formatRelativeDateTime, formatRelativeDay } from '../../domain/dateLabels';
 import type { HistoryRow } from '../../domain/historyRow';
 import type { Sale } from '../../domain/sale';
-import { getStaffName } from '../../domain/staff';
-import { formatCount, getFirstName } from '../../domain/text';
+import { formatCount } from '../../domain/text';
 import { getTimeOfDay } from '../../domain/timestamp';
-import { useFormatMoney, useShop, useToday } from '../../state/useShop';
+import { useFormatMoney, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import type { Tone } from '../../theme/theme';
 import { formatLineNames } from '../sell/cartLabels';
 import { getOpenSaleStatus } from '../shared/openSaleStatus';
 import { ENTRY_MODE_ICONS } from '../shared/entryModeIcons';
+import { useStaffFirstName } from '../shared/useStaffFirstName';
 import type { HistoryListItem } from './historyListItems';
 import { getRowBadge } from './saleStatusBadges';
 
@@ -93,10 +93,6 @@ function ClosedSaleRow({ row }: { row: HistoryRow }): ReactElement {
       onPress={() => navigation.navigate('SaleDetail', { saleId })}
     />
   );
-}
-
-function useStaffFirstName(staffId: string): string {
-  return useShop(({ staff }) => getFirstName(getStaffName(staff, staffId)));
 }
 
 function describeTender({ cards, hasCash }: HistoryRow): {

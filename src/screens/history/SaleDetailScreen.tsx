@@ -32,10 +32,10 @@ import { AttentionCard } from '../refunds/AttentionCard';
 import { RefundRow } from '../refunds/RefundRow';
 import { PaymentRow } from '../shared/PaymentRow';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
+import { SaleLoader } from '../shared/SaleLoader';
 import { ShareButtons } from '../shared/ShareButtons';
 import { useBackButton } from '../shared/useBackButton';
 import { OpenSaleActions } from './OpenSaleActions';
-import { SaleLoader } from './SaleLoader';
 import { getSaleBadge } from './saleStatusBadges';
 
 export function SaleDetailScreen({ route }: ScreenProps<'SaleDetail'>): ReactElement {

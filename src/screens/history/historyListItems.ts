@@ -27,7 +27,7 @@ export function listOpenSaleItems(sales: readonly Sale[]): HistoryListItem[] {
   ];
 }
 
-/** A clock that was set back repeats a day. Each run gets a header, and only the first has totals. */
+/** A clock change can repeat a day. Each sequence of its rows has a header; the first has totals. */
 export function listDayItems(results: readonly HistoryResult[]): HistoryListItem[] {
   const rows = results.flatMap((result) => result.rows);
   const days = rows.map(({ at }) => getDay(at));

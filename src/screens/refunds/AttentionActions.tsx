@@ -16,6 +16,7 @@ import { useTicker } from '../../state/useTicker';
 import { RESTORED_PAYMENT_WARNING } from './attentionContent';
 import { ReasonDialog } from './ReasonDialog';
 import { formatDestination } from './refundLabels';
+import { SettleAction } from './SettleAction';
 
 interface ActionsProps {
   item: AttentionItem;
@@ -44,18 +45,18 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
   const navigation = useNavigation();
   const { refunds } = useServices();
   const amount = useFormatMoney()(item.amountMinor);
-  const [dialog, setDialog] = useState<'repay' | 'settle' | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const saleId = item.sale.id;
   const { method, isRestored } = item.payment;
   const warning = isRestored ? `${RESTORED_PAYMENT_WARNING}\n\n` : '';
   const repay = useAction(async () => {
     const { groupId } = await refunds.repayPayment(saleId, item.recordId);
-    setDialog(null);
+    setIsConfirming(false);
     navigation.navigate('RefundResult', { saleId, groupId });
   });
 
   function closeDialog(): void {
-    setDialog(null);
+    setIsConfirming(false);
     repay.clearError();
   }
 
@@ -65,16 +66,10 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
         isCompact
         variant={isRestored ? 'secondary' : 'primary'}
         label={method === 'card' ? 'Refund to card' : 'Refund in cash'}
-        onPress={() => setDialog('repay')}
-      />
-      <Button
-        isCompact
-        variant="secondary"
-        label="Mark as settled"
-        onPress={() => setDialog('settle')}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={dialog === 'repay'}
+        isVisible={isConfirming}
         title={`Refund ${amount}?`}
         message={`${warning}It goes back to ${formatDestination(item.payment)}, less anything already refunded outside Tillway. This can’t be undone.`}
         confirmLabel="Confirm refund"
@@ -83,18 +78,14 @@ function MoneyOwedActions({ item }: ActionsProps): ReactElement {
         onConfirm={repay.run}
         onCancel={closeDialog}
       />
-      <ReasonDialog
-        isVisible={dialog === 'settle'}
+      <SettleAction
         title={`Mark ${amount} as settled?`}
         message={
           isRestored
             ? 'Do this if the customer had their goods, or was paid back on the old device.'
             : 'Only do this if the customer has been paid back another way. If the money came from the drawer, record it as cash out too.'
         }
-        fieldLabel="How was it settled?"
-        confirmLabel="Confirm settled"
         onSubmit={(reason) => refunds.settleExternally(saleId, item.recordId, reason)}
-        onClose={closeDialog}
       />
     </>
   );
@@ -119,25 +110,12 @@ function FailedRefundActions({ item }: ActionsProps): ReactElement {
 
 function AbandonedRefundActions({ item }: ActionsProps): ReactElement {
   const { refunds } = useServices();
-  const [isSettling, setIsSettling] = useState(false);
   return (
-    <>
-      <Button
-        isCompact
-        variant="secondary"
-        label="Mark as settled"
-        onPress={() => setIsSettling(true)}
-      />
-      <ReasonDialog
-        isVisible={isSettling}
-        title="Mark this refund as settled?"
-        message="Only do this once you’ve checked that the customer has the money."
-        fieldLabel="How was it settled?"
-        confirmLabel="Confirm settled"
-        onSubmit={(reason) => refunds.settleAbandonedRefund(item.sale.id, item.recordId, reason)}
-        onClose={() => setIsSettling(false)}
-      />
-    </>
+    <SettleAction
+      title="Mark this refund as settled?"
+      message="Only do this once you’ve checked that the customer has the money."
+      onSubmit={(reason) => refunds.settleAbandonedRefund(item.sale.id, item.recordId, reason)}
+    />
   );
 }
 

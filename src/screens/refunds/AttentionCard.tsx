@@ -23,20 +23,20 @@ export function AttentionCard({ item, onOpenSale }: AttentionCardProps): ReactEl
   const isManager = useIsManager();
   const { icon, tone, title } = ATTENTION_CONTENT[item.kind];
   const { sale, payment } = item;
-  const isDoubtful = item.kind === 'money_owed' && payment.isRestored;
+  const isOwedFromBackup = item.kind === 'money_owed' && payment.isRestored;
   const details = [
     sale.receiptNo && `#${sale.receiptNo}`,
     formatRelativeDateTime(item.createdAt, useToday()),
   ];
-  const card = payment.status === 'approved' ? `\n${formatDestination(payment)}` : '';
+  const destinationLine = payment.status === 'approved' ? `\n${formatDestination(payment)}` : '';
 
   return (
     <Card tone={tone === 'neutral' ? undefined : tone} style={styles.card}>
       <ListRow
         icon={icon}
         iconTone={tone}
-        title={isDoubtful ? 'Check before refunding' : title}
-        subtitle={details.filter(Boolean).join(' · ') + card}
+        title={isOwedFromBackup ? 'Check before refunding' : title}
+        subtitle={details.filter(Boolean).join(' · ') + destinationLine}
         value={formatMoney(item.amountMinor)}
         hasChevron={onOpenSale !== undefined}
         onPress={onOpenSale}

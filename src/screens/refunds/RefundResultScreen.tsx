@@ -24,7 +24,7 @@ import type { RouteParameters, ScreenProps } from '../../navigation/routes';
 import { useBusiness, useFormatMoney, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
-import { SaleLoader } from '../history/SaleLoader';
+import { SaleLoader } from '../shared/SaleLoader';
 import { ShareButtons } from '../shared/ShareButtons';
 import { useBackButton } from '../shared/useBackButton';
 import { formatRefundTitle } from './refundLabels';
@@ -136,6 +136,13 @@ function describeOutcome(refunds: readonly Refund[]): Outcome {
         };
   }
   const pendingRefund = refunds.find(({ status }) => status === 'pending');
+  if (pendingRefund?.externalSettlement) {
+    return {
+      halo: { icon: Check, tone: 'neutral' },
+      title: 'Refund settled',
+      text: 'A manager confirmed that the customer has the money.',
+    };
+  }
   if (pendingRefund?.abandonment) {
     return {
       halo: { icon: Clock, tone: 'neutral' },

@@ -9,10 +9,9 @@ import type { Refund } from '../../domain/refund';
 import { listReturnedLines } from '../../domain/refundAmounts';
 import type { Sale } from '../../domain/sale';
 import { formatLineLabel } from '../../domain/saleLabels';
-import { getStaffName } from '../../domain/staff';
-import { getFirstName } from '../../domain/text';
-import { useFormatMoney, useShop, useToday } from '../../state/useShop';
+import { useFormatMoney, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useStaffFirstName } from '../shared/useStaffFirstName';
 import { formatDestination } from './refundLabels';
 
 interface RefundRowProps {
@@ -25,7 +24,7 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const time = formatRelativeDateTime(refund.createdAt, useToday());
-  const staffName = useShop(({ staff }) => getFirstName(getStaffName(staff, refund.staffId)));
+  const staffName = useStaffFirstName(refund.staffId);
   const returnedItems = listReturnedLines(sale, refund.items).map(({ line }) =>
     formatLineLabel(line),
   );
@@ -43,6 +42,7 @@ export function RefundRow({ sale, refund, onPress }: RefundRowProps): ReactEleme
       <AppText variant="meta" tone="secondary" style={styles.reason}>
         {returnedItems.length > 0 && `Returned: ${returnedItems.join(', ')}\n`}
         Reason: {refund.reason}
+        {refund.externalSettlement && `\nSettled: ${refund.externalSettlement.reason}`}
       </AppText>
     </View>
   );

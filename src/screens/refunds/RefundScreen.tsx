@@ -8,14 +8,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { MoneyField } from '../../components/MoneyField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SummaryRow } from '../../components/SummaryRow';
-import { getErrorMessage } from '../../domain/AppError';
 import { sumAmounts } from '../../domain/refundAmounts';
 import { getRefundableMinor } from '../../domain/refundPlan';
 import { getRefundedMinor, type Sale } from '../../domain/sale';
@@ -23,15 +18,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { RefundQuote } from '../../services/refunds/RefundService';
 import { HISTORY_QUERY_PREFIX, useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
-import { useCurrency, useFormatMoney, useShop } from '../../state/useShop';
-import { SaleLoader } from '../history/SaleLoader';
+import { useFormatMoney, useShop } from '../../state/useShop';
+import { LoadingScreen } from '../shared/LoadingScreen';
+import { SaleLoader } from '../shared/SaleLoader';
 import { useBackButton } from '../shared/useBackButton';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
-import { PlanRows, RefundDestination } from './RefundDestination';
+import { PlanRows } from './PlanRows';
+import { RefundFields } from './RefundFields';
 import { formatRefundTitle } from './refundLabels';
-import { RefundReasonField } from './RefundReasonField';
-import { ReturnedItemsCard } from './ReturnedItemsCard';
-import { useRefundForm, type RefundForm, type RefundProposal } from './useRefundForm';
+import { useRefundForm, type RefundProposal } from './useRefundForm';
 
 interface RefundEditorProps {
   sale: Sale;
@@ -39,16 +34,9 @@ interface RefundEditorProps {
   reloadQuote: () => void;
 }
 
-const MODE_OPTIONS = [
-  { value: 'full', label: 'Full' },
-  { value: 'amount', label: 'Amount' },
-  { value: 'items', label: 'Items' },
-] as const;
-
 export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactElement {
   const { saleId } = route.params;
   const { refunds } = useServices();
-  const backButton = useBackButton();
   const isOnline = useShop((state) => state.isOnline);
   const {
     data: quote,
@@ -63,13 +51,13 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactElement {
 
   if (!quote) {
     return (
-      <Screen title="Refund" leading={backButton}>
-        {error ? (
-          <ErrorState text={getErrorMessage(error)} onRetry={reloadQuote} />
-        ) : (
-          <LoadingState label="Checking what can be refunded…" />
-        )}
-      </Screen>
+      <LoadingScreen
+        title="Refund"
+        label="Checking what can be refunded…"
+        error={error}
+        errorTitle="Couldn’t check this sale"
+        onRetry={reloadQuote}
+      />
     );
   }
   return (
@@ -178,40 +166,5 @@ function RefundableCard({
       )}
       <SummaryRow label="Left to refund" value={formatMoney(refundableMinor)} emphasis="figure" />
     </Card>
-  );
-}
-
-function RefundFields({ sale, form }: { sale: Sale; form: RefundForm }): ReactElement {
-  const currency = useCurrency();
-  const { values, setValues } = form;
-  return (
-    <>
-      <SegmentedControl
-        label="What to refund"
-        options={MODE_OPTIONS}
-        value={values.mode}
-        onChange={(mode) => setValues({ mode })}
-      />
-      {values.mode === 'amount' && (
-        <MoneyField
-          label="Amount to refund"
-          currency={currency}
-          valueMinor={values.amountMinor}
-          onChange={(amountMinor) => setValues({ amountMinor })}
-          error={form.selectionError}
-          isLarge
-          autoFocus
-        />
-      )}
-      {values.mode === 'items' && (
-        <ReturnedItemsCard
-          sale={sale}
-          quantities={values.quantities}
-          onChange={(quantities) => setValues({ quantities })}
-        />
-      )}
-      <RefundReasonField reason={values.reason} onChange={(reason) => setValues({ reason })} />
-      <RefundDestination sale={sale} form={form} />
-    </>
   );
 }

@@ -82,6 +82,6 @@ export function explainAttentionItem({ kind, sale, payment, note }: AttentionIte
     case 'payment_abandoned':
       return `Reason: ${note}\nTillway keeps checking. If the card was charged, the money will show here as owed.`;
     case 'refund_abandoned':
-      return `Reason: ${note}\nIt won’t be sent again. Check with your payment provider that the customer was refunded.`;
+      return `Reason: ${note}\nIt won’t be sent again. Check with your payment provider that the customer was refunded, then mark it as settled.`;
   }
 }

@@ -24,7 +24,7 @@ interface RefundFormValues {
   shiftId: string | null;
 }
 
-/** What the manager is asked to confirm. It does not change while the question is open. */
+/** What the manager is asked to confirm. It does not change while the confirmation dialog is open. */
 export interface RefundProposal {
   request: SaleRefundRequest;
   plan: PlannedRefund[];
@@ -38,7 +38,7 @@ export interface RefundForm {
   plan: PlannedRefund[];
   /** Why the selection cannot be refunded, once the manager has entered one. */
   selectionError: string | null;
-  /** The first thing that prevents the refund, or null if `proposal` is set. */
+  /** The first validation failure, or null if `proposal` is set. */
   disabledReason: string | null;
   proposal: RefundProposal | null;
 }
@@ -69,7 +69,7 @@ export function useRefundForm(sale: Sale, quote: RefundQuote): RefundForm {
     firstMethod,
     externalRefunds,
   });
-  const disabledReason = errorMessage ?? findObstacle(plan, quote, values, hasOpenShift);
+  const disabledReason = errorMessage ?? findDisabledReason(plan, quote, values, hasOpenShift);
   const request = selection && {
     saleId: sale.id,
     selection,
@@ -104,7 +104,7 @@ function previewPlan(
   }
 }
 
-function findObstacle(
+function findDisabledReason(
   plan: readonly PlannedRefund[],
   quote: RefundQuote,
   { shiftId, reason }: RefundFormValues,

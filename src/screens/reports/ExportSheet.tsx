@@ -1,20 +1,20 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Percent from 'lucide-react-native/icons/percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { formatDayRange, type DayRange } from '../../domain/dayRange';
 import { formatCount } from '../../domain/text';
 import { REPORT_CSV_TITLES, type ReportCsvKind } from '../../services/reports/ReportExportService';
 import { useServices } from '../../state/ServicesProvider';
-import { useAction } from '../../state/useAction';
+import { ProgressCard } from '../shared/ProgressCard';
+import { useLongTask } from '../shared/useLongTask';
 
 interface ExportSheetProps {
   isVisible: boolean;
@@ -40,30 +40,18 @@ export function ExportSheet({ isVisible, range, onClose }: ExportSheetProps): Re
 /** Closing the sheet unmounts this, which cancels an export in progress. */
 function ExportOptions({ range }: { range: DayRange }): ReactElement {
   const { reportExports } = useServices();
-  const abortController = useRef<AbortController>(null);
-  const [progress, setProgress] = useState(0);
   const [unreadableSaleCount, setUnreadableSaleCount] = useState(0);
-  const exportCsv = useAction(async (kind: ReportCsvKind) => {
-    abortController.current = new AbortController();
-    setProgress(0);
+  const exportCsv = useLongTask(async (options, kind: ReportCsvKind) => {
     setUnreadableSaleCount(0);
-    const { signal } = abortController.current;
-    const result = await reportExports.shareCsv(kind, range, { signal, onProgress: setProgress });
+    const result = await reportExports.shareCsv(kind, range, options);
     if (result.status === 'shared') setUnreadableSaleCount(result.unreadableSaleCount);
   });
-  useEffect(() => () => abortController.current?.abort(), []);
 
   if (exportCsv.isRunning) {
     return (
       <>
-        <Card title="Preparing your file…" trailingText={`${Math.round(progress * 100)}%`}>
-          <ProgressBar fraction={progress} label="Export progress" />
-        </Card>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={() => abortController.current?.abort()}
-        />
+        <ProgressCard title="Preparing your file…" fraction={exportCsv.progress ?? 0} />
+        <Button label="Cancel" variant="secondary" onPress={exportCsv.cancel} />
       </>
     );
   }

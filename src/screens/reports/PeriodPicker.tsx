@@ -19,14 +19,15 @@ interface PeriodOption {
   label: string;
 }
 
-const CURRENT_PERIODS: PeriodOption[] = [
+const PILL_PERIODS: PeriodOption[] = [
   { value: 'today', label: 'Today' },
+  { value: 'yesterday', label: 'Yesterday' },
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
 ];
 
-/** Current periods are pills. Past periods and the calendar are in a sheet behind the last pill. */
+/** The calendar pill is first, because the row overflows a phone's width and scrolls. */
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const today = useToday();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
@@ -34,7 +35,14 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
   return (
     <>
       <PillRow>
-        {CURRENT_PERIODS.map(({ value, label }) => (
+        <Pill
+          icon={CalendarIcon}
+          isIconOnly
+          label="Choose dates"
+          isSelected={PILL_PERIODS.every(({ value }) => value !== period)}
+          onPress={() => setIsCalendarVisible(true)}
+        />
+        {PILL_PERIODS.map(({ value, label }) => (
           <Pill
             key={label}
             label={label}
@@ -42,13 +50,6 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
             onPress={() => onChange(value)}
           />
         ))}
-        <Pill
-          icon={CalendarIcon}
-          isIconOnly
-          label="Choose dates"
-          isSelected={CURRENT_PERIODS.every(({ value }) => value !== period)}
-          onPress={() => setIsCalendarVisible(true)}
-        />
       </PillRow>
       <DateRangeSheet
         isVisible={isCalendarVisible}
@@ -69,7 +70,6 @@ function listPastPeriods(today: Day): PeriodOption[] {
   const getDayBefore = (period: ReportPeriod): Day =>
     shiftDay(getPeriodRange(period, today).firstDay, -1);
   return [
-    { value: 'yesterday', label: 'Yesterday' },
     { value: getPeriodRange('week', getDayBefore('week')), label: 'Last week' },
     { value: getMonthRange(getDayBefore('month')), label: 'Last month' },
   ];

@@ -56,7 +56,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
           onPress={() => navigation.navigate('Backup')}
         />
       </Card>
-      {/* Last in the content, so that a small screen shows each warning on the way to it. */}
+      {/* Last in the content, so that a small screen scrolls through each warning before this field. */}
       <TextField
         label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
         value={confirmationText}

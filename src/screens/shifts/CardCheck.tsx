@@ -30,7 +30,7 @@ export function CardCheck({ shiftId, report }: CardCheckProps): ReactElement | n
     queryKey: ['reconciliation', shiftId, getClosingFigures(report).cardMinor, isOnline],
     queryFn: () => shifts.reconcileCardPayments(shiftId),
   });
-  const retry = { label: 'Check again', onPress: () => void refetch() };
+  const retryAction = { label: 'Check again', onPress: () => void refetch() };
 
   if (isFetching) {
     return (
@@ -43,12 +43,12 @@ export function CardCheck({ shiftId, report }: CardCheckProps): ReactElement | n
       </Card>
     );
   }
-  if (error) return <Notice tone="danger" text={getErrorMessage(error)} action={retry} />;
+  if (error) return <Notice tone="danger" text={getErrorMessage(error)} action={retryAction} />;
   if (!reconciliation) return null;
   return (
     <>
       <ReconciliationCard report={report} reconciliation={reconciliation} />
-      {reconciliation.uncheckedReason && <Button isCompact variant="secondary" {...retry} />}
+      {reconciliation.uncheckedReason && <Button isCompact variant="secondary" {...retryAction} />}
     </>
   );
 }

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useCurrency, useIsManager, useShop, useToday } from '../../state/useShop';
+import { useIsVeryShortWindow } from '../../theme/useIsShortWindow';
 import { useBackButton } from '../shared/useBackButton';
 import { formatShiftTime } from './shiftLabels';
 
@@ -29,13 +30,17 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
   const openShifts = useShop((state) => state.openShifts);
   const joinableShifts = openShifts.filter((shift) => !isShiftMember(shift, staffId));
   const [floatMinor, setFloatMinor] = useState(0);
+  // The optional text would displace the keypad's last row.
+  const isCompact = useIsVeryShortWindow() && joinableShifts.length > 0;
   const isFirstRoute = !navigation.canGoBack();
 
   function leaveScreen(): void {
     if (isFirstRoute) navigation.replace('Sell');
     else navigation.goBack();
   }
-  const enter = useAction((enterShift: () => Promise<Shift>) => enterShift().then(leaveScreen));
+  const startShift = useAction((openOrJoinShift: () => Promise<Shift>) =>
+    openOrJoinShift().then(leaveScreen),
+  );
 
   return (
     <Screen
@@ -44,27 +49,27 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
       actions={<HeaderAction label="Switch user" onPress={() => session.lock()} />}
       footer={
         <>
-          {enter.errorMessage && <Notice tone="danger" text={enter.errorMessage} />}
+          {startShift.errorMessage && <Notice tone="danger" text={startShift.errorMessage} />}
           <ButtonRow layout="wideLast">
             {isManager && isFirstRoute && (
               <Button variant="secondary" label="Skip for now" onPress={leaveScreen} />
             )}
             <Button
               label="Open shift"
-              isLoading={enter.isRunning}
-              onPress={() => enter.run(() => shifts.openShift(floatMinor))}
+              isLoading={startShift.isRunning}
+              onPress={() => startShift.run(() => shifts.openShift(floatMinor))}
             />
           </ButtonRow>
         </>
       }
     >
       {joinableShifts.length > 0 && (
-        <Card isDivided title="Sharing a cash drawer?">
+        <Card isDivided title={isCompact ? undefined : 'Sharing a cash drawer?'}>
           {joinableShifts.map((shift) => (
             <JoinShiftRow
               key={shift.id}
               shift={shift}
-              onJoin={() => enter.run(() => shifts.joinShift(shift.id))}
+              onJoin={() => startShift.run(() => shifts.joinShift(shift.id))}
             />
           ))}
         </Card>
@@ -75,9 +80,11 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
         valueMinor={floatMinor}
         onChange={setFloatMinor}
       >
-        <AppText variant="meta" tone="secondary" align="center">
-          The cash in the drawer now, if any.
-        </AppText>
+        {!isCompact && (
+          <AppText variant="meta" tone="secondary" align="center">
+            The cash in the drawer now, if any.
+          </AppText>
+        )}
       </AmountEntry>
     </Screen>
   );

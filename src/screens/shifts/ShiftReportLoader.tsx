@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { getErrorMessage } from '../../domain/AppError';
 import type { ShiftReport } from '../../domain/shiftReport';
-import { useBackButton } from '../shared/useBackButton';
+import { LoadingScreen } from '../shared/LoadingScreen';
 import { useShiftReport } from './useShiftReport';
 
 interface ShiftReportLoaderProps {
@@ -22,27 +19,28 @@ export function ShiftReportLoader({
   title,
   children,
 }: ShiftReportLoaderProps): ReactElement {
-  const backButton = useBackButton();
   const { data: report, error, refetch } = useShiftReport(shiftId);
-  const retry = (): void => void refetch();
+  const reloadReport = (): void => void refetch();
 
-  if (report) {
-    // A Z-report never changes, so it cannot be stale.
-    const staleNotice =
-      error && !report.closing ? (
-        <Notice
-          tone="warning"
-          title="These figures may be out of date"
-          text={getErrorMessage(error)}
-          action={{ label: 'Try again', onPress: retry }}
-        />
-      ) : null;
-    return children(report, staleNotice);
+  if (!report) {
+    return (
+      <LoadingScreen
+        title={title}
+        error={error}
+        errorTitle="Couldn’t load this shift"
+        onRetry={reloadReport}
+      />
+    );
   }
-
-  return (
-    <Screen title={title} leading={backButton}>
-      {error ? <ErrorState text={getErrorMessage(error)} onRetry={retry} /> : <LoadingState />}
-    </Screen>
+  // A Z-report never changes, so it cannot be stale.
+  if (!error || report.closing) return children(report, null);
+  return children(
+    report,
+    <Notice
+      tone="warning"
+      title="These figures may be out of date"
+      text={getErrorMessage(error)}
+      action={{ label: 'Try again', onPress: reloadReport }}
+    />,
   );
 }

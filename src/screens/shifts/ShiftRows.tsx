@@ -8,11 +8,11 @@ import { getShiftReportTitle } from '../../documents/shiftReportLabels';
 import { formatRelativeDay } from '../../domain/dateLabels';
 import type { Shift } from '../../domain/shift';
 import type { ShiftReport } from '../../domain/shiftReport';
-import { getStaffName } from '../../domain/staff';
 import { getFirstName } from '../../domain/text';
 import { getDay } from '../../domain/timestamp';
 import { getNetMinor } from '../../domain/totals';
-import { useFormatMoney, useShop, useToday } from '../../state/useShop';
+import { useFormatMoney, useToday } from '../../state/useShop';
+import { useStaffFirstName } from '../shared/useStaffFirstName';
 import { formatShiftTime, getCashDifferenceBadge } from './shiftLabels';
 import { useShiftReport } from './useShiftReport';
 
@@ -25,7 +25,7 @@ export function OpenShiftRow({
 }): ReactElement {
   const formatMoney = useFormatMoney();
   const today = useToday();
-  const name = useShop(({ staff }) => getFirstName(getStaffName(staff, shift.staffId)));
+  const name = useStaffFirstName(shift.staffId);
   const { data: report } = useShiftReport(shift.id);
   return (
     <ListRow

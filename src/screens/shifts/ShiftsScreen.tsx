@@ -37,7 +37,11 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
   function renderListStatus(): ReactElement | null {
     if (query.error)
       return (
-        <ErrorState text={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+        <ErrorState
+          title="Couldn’t load your shifts"
+          text={getErrorMessage(query.error)}
+          onRetry={() => void query.refetch()}
+        />
       );
     if (query.isPending || query.hasNextPage) return <LoadingState />;
     if (closedShifts.length > 0) return null;
