@@ -1,6 +1,4 @@
-import type { KeyValueStore } from '../../src/platform/interfaces';
-
-export const MAX_BATCH_KEY_COUNT = 999;
+import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from '../../src/platform/interfaces';
 
 function assertBatchSize(keyCount: number): void {
   if (keyCount > MAX_BATCH_KEY_COUNT) {

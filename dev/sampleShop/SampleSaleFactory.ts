@@ -17,7 +17,7 @@ import { FAKE_ACCOUNT_REF } from '../terminal/fakeState';
 import { getSampleCard } from '../terminal/sampleCards';
 import type { SeededRandom } from './SeededRandom';
 
-export interface SaleOccasion {
+interface SaleContext {
   at: Timestamp;
   staffId: string;
   shiftId: string;
@@ -48,20 +48,20 @@ export class SampleSaleFactory implements SaleNumbering {
     return this.nextSequenceNo++;
   }
 
-  createSale(occasion: SaleOccasion): Sale {
+  createSale(context: SaleContext): Sale {
     const { random } = this;
-    const cart = this.createCart(occasion);
+    const cart = this.createCart(context);
     if (random.hasOccurred(0.03)) {
-      const partPaidSale = this.payByCard(cart, occasion, Math.ceil(cart.totalMinor / 2));
-      return this.payByCash(partPaidSale, occasion);
+      const partPaidSale = this.payByCard(cart, context, Math.ceil(cart.totalMinor / 2));
+      return this.payByCash(partPaidSale, context);
     }
     const sale = random.hasOccurred(0.2)
-      ? this.payByCash(cart, occasion)
-      : this.payByCard(cart, occasion, cart.totalMinor);
-    return random.hasOccurred(0.015) ? this.refundInFull(sale, occasion) : sale;
+      ? this.payByCash(cart, context)
+      : this.payByCard(cart, context, cart.totalMinor);
+    return random.hasOccurred(0.015) ? this.refundInFull(sale, context) : sale;
   }
 
-  private createCart({ at, staffId }: SaleOccasion): Sale {
+  private createCart({ at, staffId }: SaleContext): Sale {
     const { random, products } = this;
     let sale = createDraftSale({ id: String(this.nextSequenceNo + 1), staffId, createdAt: at });
     for (let count = random.pickItem(ITEM_COUNTS); count > 0; count -= 1) {
@@ -77,20 +77,20 @@ export class SampleSaleFactory implements SaleNumbering {
       : sale;
   }
 
-  private payByCash(sale: Sale, occasion: SaleOccasion): Sale {
+  private payByCash(sale: Sale, context: SaleContext): Sale {
     const dueMinor = getDueMinor(sale);
     const tenderedMinor = Math.ceil(dueMinor / BANKNOTE_MINOR) * BANKNOTE_MINOR;
-    const payment = createCashPayment(this.createOrigin(sale, occasion), dueMinor, tenderedMinor);
+    const payment = createCashPayment(this.createOrigin(sale, context), dueMinor, tenderedMinor);
     return completeIfSettled(
       addPayment(sale, payment),
-      { at: occasion.at, ledgerId: occasion.shiftId },
+      { at: context.at, ledgerId: context.shiftId },
       this,
     );
   }
 
-  private payByCard(sale: Sale, occasion: SaleOccasion, amountMinor: number): Sale {
+  private payByCard(sale: Sale, context: SaleContext, amountMinor: number): Sale {
     const { id: terminalId, deviceId } = this.random.pickItem(this.terminals);
-    const sentPayment = createCardPayment(this.createOrigin(sale, occasion), amountMinor, {
+    const sentPayment = createCardPayment(this.createOrigin(sale, context), amountMinor, {
       terminalId,
       deviceId,
       accountRef: FAKE_ACCOUNT_REF,
@@ -106,17 +106,17 @@ export class SampleSaleFactory implements SaleNumbering {
         type: 'checkout_reported',
         checkout: { ref: `sample-checkout-${sale.id}`, status: 'approved', approval },
       },
-      occasion.at,
+      context.at,
     );
     return recordApproval(
       addPayment(sale, sentPayment),
       payment,
-      { at: occasion.at, ledgerId: occasion.shiftId },
+      { at: context.at, ledgerId: context.shiftId },
       this,
     );
   }
 
-  private refundInFull(sale: Sale, { at, staffId, shiftId }: SaleOccasion): Sale {
+  private refundInFull(sale: Sale, { at, staffId, shiftId }: SaleContext): Sale {
     const { random } = this;
     const refunds = sale.payments.map((payment) => ({
       ...createRefund(payment, {
@@ -144,7 +144,7 @@ export class SampleSaleFactory implements SaleNumbering {
     return { ...card, last4: createDigits(4), authCode: createDigits(6) };
   }
 
-  private createOrigin(sale: Sale, { at, staffId, shiftId }: SaleOccasion): PaymentOrigin {
+  private createOrigin(sale: Sale, { at, staffId, shiftId }: SaleContext): PaymentOrigin {
     return {
       id: this.random.createUuid(),
       idempotencyKey: this.random.createUuid(),

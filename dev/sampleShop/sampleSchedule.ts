@@ -3,6 +3,7 @@ import {
   createTimestamp,
   DAY_MS,
   getDay,
+  HOUR_MS,
   MINUTE_MS,
   type Timestamp,
 } from '../../src/domain/timestamp';
@@ -16,7 +17,6 @@ export interface TradingDay {
   saleTimes: Timestamp[];
 }
 
-const HOUR_MS = 60 * MINUTE_MS;
 const OPENING_MS = 6 * HOUR_MS + 55 * MINUTE_MS;
 const CLOSING_MS = 18 * HOUR_MS + 10 * MINUTE_MS;
 /** Repeats make the morning and lunch peaks. */

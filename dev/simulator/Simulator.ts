@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../../src/platform/interfaces';
+import { splitIntoChunks } from '../../src/domain/collections';
+import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from '../../src/platform/interfaces';
 import { readDeviceInfo } from '../../src/platform/readDeviceInfo';
 import type { AppDependencies } from '../../src/services/AppDependencies';
 import { createHostPlatform, createHostStore } from '../platform/createHostPlatform';
 import { ManualConnectivity } from '../platform/ManualConnectivity';
-import { MAX_BATCH_KEY_COUNT, MemoryKeyValueStore } from '../platform/MemoryKeyValueStore';
+import { MemoryKeyValueStore } from '../platform/MemoryKeyValueStore';
 import { OffsetClock } from '../platform/OffsetClock';
 import type { SharedItem } from '../platform/OutputRecorder';
 import { seedSampleShop } from '../sampleShop/seedSampleShop';
@@ -136,12 +137,10 @@ export class Simulator {
         return new Promise((resolve) => setTimeout(resolve));
       },
     });
-    const entries = [...memoryStore.values];
-    for (let index = 0; index < entries.length; index += MAX_BATCH_KEY_COUNT) {
-      this.showProgress('Saving the shop', index / entries.length);
-      await this.store.setMany(
-        Object.fromEntries(entries.slice(index, index + MAX_BATCH_KEY_COUNT)),
-      );
+    const batches = splitIntoChunks([...memoryStore.values], MAX_BATCH_KEY_COUNT);
+    for (const [index, batch] of batches.entries()) {
+      this.showProgress('Saving the shop', index / batches.length);
+      await this.store.setMany(Object.fromEntries(batch));
     }
   }
 

@@ -1,4 +1,5 @@
 import type { Checkout, CheckoutSummary } from '../../src/domain/checkout';
+import { sumAmounts } from '../../src/domain/refundAmounts';
 import { DAY_MS } from '../../src/domain/timestamp';
 import type {
   AccountLink,
@@ -123,14 +124,17 @@ export class FakeTerminalService extends FakeTerminalControls implements Termina
       const state = getCheckoutState(checkout, this.getNowMs());
       // A final state is stored so that a clock change cannot reverse it.
       const isFinal = state.status === 'approved' || state.status === 'closed';
-      return isFinal ? this.fixState(checkout, state) : state;
+      return isFinal ? this.setFixedState(checkout, state) : state;
     });
   }
 
   cancelCheckout(ref: string): Result<Checkout> {
     return this.handleCheckoutRequest(ref, (checkout) => {
       const { cancelMode } = this.state.settings;
-      return this.fixState(checkout, getStateAfterCancel(checkout, cancelMode, this.getNowMs()));
+      return this.setFixedState(
+        checkout,
+        getStateAfterCancel(checkout, cancelMode, this.getNowMs()),
+      );
     });
   }
 
@@ -262,7 +266,7 @@ export class FakeTerminalService extends FakeTerminalControls implements Termina
     return createSuccess({ ref: checkout.ref });
   }
 
-  private fixState(checkout: FakeCheckout, state: Checkout): Checkout {
+  private setFixedState(checkout: FakeCheckout, state: Checkout): Checkout {
     if (checkout.fixedState !== state) {
       checkout.fixedState = state;
       this.reportChange();
@@ -280,9 +284,9 @@ export class FakeTerminalService extends FakeTerminalControls implements Termina
   }
 
   private sumRefunds(providerPaymentRef: string): number {
-    return this.listRefunds()
-      .filter((refund) => refund.providerPaymentRef === providerPaymentRef)
-      .filter((refund) => refund.status !== 'failed')
-      .reduce((totalMinor, refund) => totalMinor + refund.amountMinor, 0);
+    const refunds = this.listRefunds().filter(
+      (refund) => refund.providerPaymentRef === providerPaymentRef && refund.status !== 'failed',
+    );
+    return sumAmounts(refunds);
   }
 }

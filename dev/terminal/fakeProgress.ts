@@ -22,7 +22,7 @@ export function createApprovedState({ ref, outcome, amountMinor, card }: FakeChe
   return { ref, status: 'approved', approval };
 }
 
-function playOutcome(checkout: FakeCheckout, nowMs: number): Checkout {
+function simulateOutcome(checkout: FakeCheckout, nowMs: number): Checkout {
   const { ref, outcome, attemptCount } = checkout;
   if (outcome.kind === 'complete_on_lookup') return createApprovedState(checkout);
 
@@ -48,7 +48,7 @@ function playOutcome(checkout: FakeCheckout, nowMs: number): Checkout {
 
 export function getCheckoutState(checkout: FakeCheckout, nowMs: number): Checkout {
   if (checkout.fixedState) return checkout.fixedState;
-  const state = playOutcome(checkout, nowMs);
+  const state = simulateOutcome(checkout, nowMs);
   const isIdle = state.status === 'queued' || state.status === 'waiting';
   if (isIdle && nowMs >= checkout.createdAtMs + FAKE_DURATIONS_MS.checkoutDeadline) {
     return { ref: checkout.ref, status: 'closed', closeReason: 'timeout', canTakeMoney: true };

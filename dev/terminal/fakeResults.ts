@@ -1,3 +1,4 @@
+import { NO_CONNECTION_MESSAGE } from '../../src/domain/chargeAvailability';
 import type { RejectionCode, TerminalResult } from '../../src/terminal/TerminalService';
 
 const REJECTION_MESSAGES: Record<RejectionCode, string> = {
@@ -18,7 +19,7 @@ const REJECTION_MESSAGES: Record<RejectionCode, string> = {
 
 export const UNREACHABLE: TerminalResult<never> = {
   ok: false,
-  error: { kind: 'unknown', code: 'unreachable', message: 'No connection to terminal service' },
+  error: { kind: 'unknown', code: 'unreachable', message: NO_CONNECTION_MESSAGE },
 };
 
 export function createSuccess<Value>(value: Value): TerminalResult<Value> {

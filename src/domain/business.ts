@@ -76,3 +76,8 @@ export function isSignInRequired(business: Business | null): boolean {
 export function isBackupOverdue(business: Business, nowMs: number): boolean {
   return getAgeMs(business.lastBackupAt ?? business.createdAt, nowMs) > BACKUP_INTERVAL_MS;
 }
+
+/** Only the account that took a payment can look it up or refund it. */
+export function isAccountLinked(business: Business | null, accountRef: string | null): boolean {
+  return business !== null && business.linkedAt !== null && business.accountRef === accountRef;
+}

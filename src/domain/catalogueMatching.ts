@@ -38,12 +38,12 @@ export function matchProducts<Row extends Candidate>(
   const matchedProducts = new Set<StoredProduct>();
 
   function pairByKeys(
-    someRows: readonly Row[],
-    someProducts: StoredProduct[],
+    candidateRows: readonly Row[],
+    candidateProducts: StoredProduct[],
     keys: GetKey[],
   ): void {
-    const unmatchedRows = someRows.filter((row) => !matches.has(row));
-    const unmatchedProducts = someProducts.filter((product) => !matchedProducts.has(product));
+    const unmatchedRows = candidateRows.filter((row) => !matches.has(row));
+    const unmatchedProducts = candidateProducts.filter((product) => !matchedProducts.has(product));
     if (unmatchedRows.length === 0 || unmatchedProducts.length === 0) return;
 
     const getKey: GetKey = (candidate) => keys.map((getPart) => getPart(candidate)).join('\n');

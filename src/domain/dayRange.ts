@@ -35,7 +35,7 @@ export function listDays(range: DayRange): Day[] {
   return createRange(0, countDays(range)).map((index) => shiftDay(range.firstDay, index));
 }
 
-/** Cuts `range` at each month boundary. */
+/** Splits `range` at each month boundary. */
 export function splitByMonth(range: DayRange): DayRange[] {
   const parts: DayRange[] = [];
   let { firstDay } = range;

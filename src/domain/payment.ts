@@ -151,3 +151,9 @@ export function isOldEnoughToAbandon(createdAt: Timestamp, nowMs: number): boole
 export function isWithinCheckoutDeadline(payment: Payment, nowMs: number): boolean {
   return Math.abs(getAgeMs(payment.createdAt, nowMs)) < CHECKOUT_DEADLINE_MS;
 }
+
+/** `payment` is an approved card payment. */
+export function getProviderPaymentRef({ id, providerPaymentRef }: Payment): string {
+  if (providerPaymentRef === null) throw new Error(`Payment ${id} has no providerPaymentRef.`);
+  return providerPaymentRef;
+}

@@ -4,7 +4,7 @@ import type { Sale } from './sale';
 
 /** In characters of JSON. With 500 lines, the sale still fits the size limit of one stored value. */
 const MAX_REFUNDS_LENGTH = 160_000;
-/** Partial refunds stop earlier, which leaves room to refund the rest in full. */
+/** Partial refunds stop earlier, which leaves capacity to refund the rest in full. */
 const MAX_PARTIAL_REFUNDS_LENGTH = 80_000;
 
 /** Throws if `sale`, which includes its new refunds, holds more refunds than can be stored. */

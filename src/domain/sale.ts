@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { sumBy } from './arithmetic';
+import { replaceById } from './collections';
 import { amountMinorSchema, percentSchema, postingSchema, timestampSchema } from './fields';
 import { getAppliedMinor, isPaymentBlocking, paymentSchema, type Payment } from './payment';
 import { calculateSaleTotals, groupByTaxRate, type TaxedAmount } from './pricing';
@@ -64,6 +65,13 @@ export function getPaidMinor(sale: Sale): number {
   return sumBy(sale.payments, getAppliedMinor);
 }
 
+export function getPaidMinorByMethod(sale: Sale, method: Payment['method']): number {
+  return sumBy(
+    sale.payments.filter((payment) => payment.method === method),
+    getAppliedMinor,
+  );
+}
+
 export function getDueMinor(sale: Sale): number {
   return sale.totalMinor - getPaidMinor(sale);
 }
@@ -118,7 +126,7 @@ export function isSaleActive(sale: Sale): boolean {
 export function replacePayment(sale: Sale, payment: Payment): Sale {
   return {
     ...sale,
-    payments: sale.payments.map((other) => (other.id === payment.id ? payment : other)),
+    payments: replaceById(sale.payments, payment),
   };
 }
 
@@ -135,10 +143,7 @@ export function replaceRefunds(sale: Sale, refunds: Refund[]): Sale {
 }
 
 export function replaceRefund(sale: Sale, refund: Refund): Sale {
-  return replaceRefunds(
-    sale,
-    sale.refunds.map((other) => (other.id === refund.id ? refund : other)),
-  );
+  return replaceRefunds(sale, replaceById(sale.refunds, refund));
 }
 
 /** Whether the latest payment closed unpaid without the cashier cancelling it or editing the sale. */

@@ -22,6 +22,12 @@ export function findDefaultTerminal(
   terminals: readonly Terminal[],
   defaultTerminalId: string | null,
 ): Terminal | undefined {
-  const pairedTerminals = listPairedTerminals(terminals);
-  return pairedTerminals.find(({ id }) => id === defaultTerminalId) ?? pairedTerminals[0];
+  return findPairedTerminal(terminals, defaultTerminalId) ?? listPairedTerminals(terminals)[0];
+}
+
+export function findPairedTerminal(
+  terminals: readonly Terminal[],
+  terminalId: string | null,
+): Terminal | undefined {
+  return listPairedTerminals(terminals).find(({ id }) => id === terminalId);
 }

@@ -9,7 +9,8 @@ export type Day = string;
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60 * SECOND_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export function createTimestamp(epochMs: number, utcOffsetMinutes: number): Timestamp {
   const localTime = new Date(epochMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, -1);

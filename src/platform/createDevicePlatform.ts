@@ -1,13 +1,6 @@
-import { appStateLifecycle } from './appStateLifecycle';
 import { createAsyncStorageStore } from './asyncStorageStore';
-import { expoCrypto } from './expoCrypto';
-import { expoExportFiles } from './expoExportFiles';
-import { expoFilePicker } from './expoFilePicker';
-import { expoHaptics } from './expoHaptics';
-import { expoPrinting } from './expoPrinting';
-import { expoSharing } from './expoSharing';
-import { expoWakeLock } from './expoWakeLock';
 import type { DevicePlatform } from './interfaces';
+import { nativeAdapters } from './nativeAdapters';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { readDeviceInfo } from './readDeviceInfo';
 import { systemClock } from './systemClock';
@@ -17,17 +10,10 @@ const DATABASE_NAME = 'tillway';
 
 export function createDevicePlatform(): DevicePlatform {
   return {
+    ...nativeAdapters,
     keyValueStore: createAsyncStorageStore(DATABASE_NAME),
-    crypto: expoCrypto,
     clock: systemClock,
     connectivity: createNetInfoConnectivity(),
-    lifecycle: appStateLifecycle,
-    exportFiles: expoExportFiles,
-    sharing: expoSharing,
-    printing: expoPrinting,
-    filePicker: expoFilePicker,
-    haptics: expoHaptics,
-    wakeLock: expoWakeLock,
     deviceInfo: readDeviceInfo(),
   };
 }

@@ -2,10 +2,14 @@
 
 export type Unsubscribe = () => void;
 
+/** SQLite's limit on the parameters of one statement. */
+export const MAX_BATCH_KEY_COUNT = 999;
+
+/** A call accepts at most `MAX_BATCH_KEY_COUNT` keys. */
 export interface KeyValueStore {
-  /** Returns null for a missing key. Accepts at most 999 keys. */
+  /** Returns null for a missing key. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all entries or none. Accepts at most 999 entries. */
+  /** Writes all entries or none. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   clear(): Promise<void>;

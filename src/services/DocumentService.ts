@@ -23,7 +23,7 @@ export class DocumentService {
     const { title } = printout;
     const failureMessage =
       format === 'print' ? 'Couldn’t print. Try again.' : 'Couldn’t share this. Try again.';
-    return explainFailure(failureMessage, async () => {
+    return runWithErrorMessage(failureMessage, async () => {
       if (format === 'text')
         return sharing.shareText({ title, text: renderPrintoutText(printout) });
       const html = renderPrintoutHtml(printout);
@@ -35,7 +35,7 @@ export class DocumentService {
 
   shareFile(file: FileExport): Promise<void> {
     const { exportFiles, sharing, idleLock } = this.context;
-    return explainFailure(
+    return runWithErrorMessage(
       'Couldn’t create the file. Check that this device has free space, then try again.',
       async () => {
         const writer = await exportFiles.createFile(file.fileName);
@@ -55,7 +55,7 @@ export class DocumentService {
   }
 }
 
-async function explainFailure(message: string, work: () => Promise<void>): Promise<void> {
+async function runWithErrorMessage(message: string, work: () => Promise<void>): Promise<void> {
   try {
     await work();
   } catch (cause) {

@@ -17,6 +17,9 @@ export interface ServiceContext extends AppDependencies {
 }
 
 export function getCurrentTimestamp(clock: Clock): Timestamp {
-  const epochMs = clock.getEpochMs();
+  return createLocalTimestamp(clock, clock.getEpochMs());
+}
+
+export function createLocalTimestamp(clock: Clock, epochMs: number): Timestamp {
   return createTimestamp(epochMs, clock.getUtcOffsetMinutes(epochMs));
 }

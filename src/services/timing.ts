@@ -1,13 +1,13 @@
 import type { Clock } from '../platform/interfaces';
 
-/** Resolves when `work` settles or after `timeoutMs`, whichever is first. `work` is not cancelled. */
-export function waitAtMost(clock: Clock, timeoutMs: number, work: Promise<unknown>): Promise<void> {
-  return new Promise((resolve) => {
-    const cancelTimer = clock.startTimer(timeoutMs, resolve);
-    const finish = (): void => {
-      cancelTimer();
-      resolve();
-    };
-    work.then(finish, finish);
+/** Settles as `work` does, or resolves with undefined after `timeoutMs`. `work` is not cancelled. */
+export function waitWithTimeout<Result>(
+  clock: Clock,
+  timeoutMs: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.startTimer(timeoutMs, () => resolve(undefined));
+    void work.finally(cancelTimer).then(resolve, reject);
   });
 }

@@ -6,8 +6,7 @@ import { formatMoney } from '../domain/money';
 import { getDay, type Day } from '../domain/timestamp';
 import { isManagerSignedIn } from '../services/access';
 import { getCurrentTimestamp } from '../services/ServiceContext';
-import type { ShopState } from '../storage/ShopState';
-import { requireBusiness } from '../storage/Transaction';
+import { requireBusiness, type ShopState } from '../storage/ShopState';
 import { useServices } from './ServicesProvider';
 
 /** `select` must return a stable value. Wrap one that builds an object in zustand's `useShallow`. */

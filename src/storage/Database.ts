@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../domain/AppError';
-import { createRange } from '../domain/collections';
+import { createRange, setMembership } from '../domain/collections';
 import type { Sale } from '../domain/sale';
 import type { KeyValueStore } from '../platform/interfaces';
 import { getNextManifest, getNextState, listDerivedEntries, listRecordEntries } from './commit';
@@ -11,7 +11,7 @@ import { DerivedDataBuilder } from './DerivedDataBuilder';
 import { CorruptDerivedDataError, JsonStore, type RecordEntries } from './JsonStore';
 import { DERIVED_DATA_VERSION, getSaleKey, listSaleIds, MANIFEST_KEY } from './keys';
 import { loadShop, readSales } from './loadShop';
-import { setMembership, type Manifest } from './manifest';
+import type { Manifest } from './manifest';
 import { createEmptyShopState, type ShopStore } from './ShopState';
 import { ShopWriter, type CompleteShopRecords } from './ShopWriter';
 import { createMissingSaleError, Transaction, type StagedChanges } from './Transaction';

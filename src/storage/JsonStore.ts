@@ -2,10 +2,7 @@ import type { z } from 'zod';
 
 import { AppError } from '../domain/AppError';
 import { splitIntoChunks } from '../domain/collections';
-import type { KeyValueStore } from '../platform/interfaces';
-
-/** SQLite's limit on the parameters of one statement. */
-const MAX_BATCH_KEY_COUNT = 999;
+import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from '../platform/interfaces';
 
 /** Derived data that is not valid JSON. `Database` responds by rebuilding it. */
 export class CorruptDerivedDataError extends Error {}

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { AppError } from '../domain/AppError';
 import type { Business } from '../domain/business';
 import type { Category, Product } from '../domain/product';
 import type { Sale } from '../domain/sale';
@@ -71,4 +72,9 @@ export function createEmptyShopState(): ShopState {
     session: null,
     isOnline: true,
   };
+}
+
+export function requireBusiness(state: ShopState): Business {
+  if (!state.business) throw new AppError('conflict', 'Set up your shop first.');
+  return state.business;
 }

@@ -12,7 +12,7 @@ import { getSaleKey } from './keys';
 import { readSales } from './loadShop';
 import type { Manifest } from './manifest';
 import { removeProduct, upsertProducts, type ProductChunks } from './productChunks';
-import type { ShopRecords, ShopState, ShopStore } from './ShopState';
+import { requireBusiness, type ShopRecords, type ShopState, type ShopStore } from './ShopState';
 
 /** What a transaction will write. */
 export interface StagedChanges {
@@ -128,11 +128,6 @@ export class Transaction implements SaleNumbering {
   takeShiftId(): string {
     return String(this.changes.manifest.nextShiftId++);
   }
-}
-
-export function requireBusiness(state: ShopState): Business {
-  if (!state.business) throw new AppError('conflict', 'Set up your shop first.');
-  return state.business;
 }
 
 export function createMissingSaleError(

@@ -1,9 +1,10 @@
 import { mergeUnsavedEdits } from '../domain/cart';
+import { setMembership } from '../domain/collections';
 import { isSaleActive, type Sale } from '../domain/sale';
 import { calculateDerivedEntries, type SaleChange } from './derivedData';
 import type { JsonStore, RecordEntries } from './JsonStore';
 import { getProductChunkKey, getSaleKey, getShiftKey } from './keys';
-import { setMembership, type Manifest } from './manifest';
+import type { Manifest } from './manifest';
 import { flattenProductChunks } from './productChunks';
 import type { ShopState } from './ShopState';
 import type { StagedChanges } from './Transaction';
@@ -53,7 +54,7 @@ export function getNextManifest(state: ShopState, changes: StagedChanges): Manif
 /** Returns the part of the working set that changes once `changes` are stored. */
 export function getNextState(state: ShopState, changes: StagedChanges): Partial<ShopState> {
   const { productChunks } = changes;
-  const openShifts = replaceById(
+  const openShifts = applyReplacements(
     state.openShifts,
     changes.shifts,
     ({ status }) => status === 'open',
@@ -66,7 +67,7 @@ export function getNextState(state: ShopState, changes: StagedChanges): Partial<
     productChunks,
     products:
       productChunks === state.productChunks ? state.products : flattenProductChunks(productChunks),
-    activeSales: replaceById(state.activeSales, changes.sales, isSaleActive),
+    activeSales: applyReplacements(state.activeSales, changes.sales, isSaleActive),
     openShifts,
     session: hasSessionShiftClosed ? { ...session, shiftId: null } : session,
     cart: getNextCart(state, changes),
@@ -83,7 +84,7 @@ function getNextCart(state: ShopState, changes: StagedChanges): Sale | null {
   return mergeUnsavedEdits(savedSale, state.cart);
 }
 
-function replaceById<Item extends { id: string }>(
+function applyReplacements<Item extends { id: string }>(
   items: Item[],
   replacements: ReadonlyMap<string, Item | null>,
   isKept: (item: Item) => boolean,

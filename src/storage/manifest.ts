@@ -34,9 +34,3 @@ export function createEmptyManifest(): Manifest {
     openShiftIds: [],
   };
 }
-
-/** Returns `ids` with `id` present or absent according to `isMember`. */
-export function setMembership(ids: string[], id: string, isMember: boolean): string[] {
-  if (ids.includes(id) === isMember) return ids;
-  return isMember ? [...ids, id] : ids.filter((otherId) => otherId !== id);
-}

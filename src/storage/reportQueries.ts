@@ -7,7 +7,7 @@ import { getMonth, type Day } from '../domain/timestamp';
 import { getNetMinor, sumTotals, type Totals } from '../domain/totals';
 import type { DayRecord } from './derivedData';
 import type { JsonStore } from './JsonStore';
-import { getDayKey, getMonthKey, getProductTotalsKey, getSaleKey } from './keys';
+import { getDayKey, getMonthKey, getProductTotalsKey } from './keys';
 import { PRODUCT_SHARD_COUNT, sumShards, type ProductShard } from './productShard';
 
 /** Returns the days of `range` that have a ledger entry, in ascending order. */
@@ -78,8 +78,4 @@ export async function readProductShard(
   const keys = periods.map((period) => getProductTotalsKey(period, shardIndex));
   const shards = await jsonStore.readDerived<ProductShard>(keys);
   return sumShards(shards.filter((shard) => shard !== null));
-}
-
-export function includesSaleKey(keys: readonly string[]): boolean {
-  return keys.some((key) => key.startsWith(getSaleKey('')));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { AppError } from '../../domain/AppError';
+import { parseJson } from '../../domain/json';
 import { formatInteger } from '../../domain/text';
 import type { CryptoProvider } from '../../platform/interfaces';
 import { BackupChecksum } from './BackupChecksum';
@@ -89,13 +90,13 @@ export class BackupParser {
       this.header = this.parseHeader(parseJson(line));
       return this.checksum.addLine(line);
     }
-    const entry = this.validate(bodyLineSchema, parseJson(line));
+    const entry = this.parseValue(bodyLineSchema, parseJson(line));
     if (entry.type === 'end') {
       this.trailer = entry;
       return;
     }
     const records: unknown[] = batch[entry.type];
-    records.push(this.validate<unknown>(BACKUP_RECORD_SCHEMAS[entry.type], entry.record));
+    records.push(this.parseValue<unknown>(BACKUP_RECORD_SCHEMAS[entry.type], entry.record));
     this.counts[entry.type] += 1;
     return this.checksum.addLine(line);
   }
@@ -104,10 +105,10 @@ export class BackupParser {
     const signature = backupSignatureSchema.safeParse(value);
     if (!signature.success) throw createForeignFileError();
     if (signature.data.version > BACKUP_VERSION) throw createNewerVersionError();
-    return this.validate(backupHeaderSchema, value);
+    return this.parseValue(backupHeaderSchema, value);
   }
 
-  private validate<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  private parseValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
     const result = schema.safeParse(value);
     if (!result.success) throw this.createLineError();
     return result.data;
@@ -115,14 +116,5 @@ export class BackupParser {
 
   private createLineError(): AppError {
     return createEditedFileError(`line ${formatInteger(this.lineNumber)} can’t be read`);
-  }
-}
-
-/** Returns undefined if `text` is not valid JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }

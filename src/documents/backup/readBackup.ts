@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/AppError';
 import type { CryptoProvider, PickedFile } from '../../platform/interfaces';
+import { throwReadFailure } from '../fileErrors';
 import type { BackupBatch } from './backupFormat';
 import { BackupParser, type BackupEnvelope } from './BackupParser';
 
@@ -25,8 +26,4 @@ export async function readBackup(
     );
   }
   return parser.finish();
-}
-
-export function throwReadFailure(cause: unknown): never {
-  throw new AppError('storage_failure', 'Couldn’t read that file. Choose it again.', { cause });
 }

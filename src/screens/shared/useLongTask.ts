@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { LongTaskOptions } from '../../services/backup/longTask';
+import type { LongTaskOptions } from '../../services/longTask';
 import { useAction, type Action } from '../../state/useAction';
 
 export interface LongTask<Arguments extends unknown[]> extends Action<Arguments> {

@@ -1,5 +1,5 @@
 import { nameSchema, parseInput } from '../../domain/fields';
-import { listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { findPairedTerminal, listPairedTerminals, type Terminal } from '../../domain/terminal';
 import { requireManager, requireStaff } from '../access';
 import { callProvider, unwrapResult } from '../callProvider';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -52,9 +52,7 @@ export class PairedTerminalService {
         : { status: 'offline' };
     await this.context.database.transact((transaction) => {
       // The terminal can be renamed or unpaired while the request is in flight.
-      const terminal = listPairedTerminals(transaction.state.terminals).find(
-        (other) => other.id === id,
-      );
+      const terminal = findPairedTerminal(transaction.state.terminals, id);
       if (terminal) stageTerminal(transaction, { ...terminal, ...changes });
     });
   }

@@ -2,7 +2,7 @@ import { AppError, getErrorMessage } from '../../domain/AppError';
 import { listPairedTerminals, type Terminal } from '../../domain/terminal';
 import { SECOND_MS } from '../../domain/timestamp';
 import type { Unsubscribe } from '../../platform/interfaces';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import type { PairingCode } from '../../terminal/TerminalService';
 import { callProvider, unwrapResult } from '../callProvider';
 import { Poller, STOP_POLLING, type PollOutcome } from '../payments/Poller';

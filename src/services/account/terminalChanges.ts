@@ -1,12 +1,11 @@
 import { AppError } from '../../domain/AppError';
-import { listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { replaceById } from '../../domain/collections';
+import { findPairedTerminal, listPairedTerminals, type Terminal } from '../../domain/terminal';
 import { listBlockingPayments } from '../../domain/unresolvedWork';
 import type { Transaction } from '../../storage/Transaction';
 
 export function requirePairedTerminal(transaction: Transaction, terminalId: string): Terminal {
-  const terminal = listPairedTerminals(transaction.state.terminals).find(
-    ({ id }) => id === terminalId,
-  );
+  const terminal = findPairedTerminal(transaction.state.terminals, terminalId);
   if (!terminal) throw new AppError('not_found', 'This terminal is no longer paired.');
   return terminal;
 }
@@ -15,9 +14,7 @@ export function stageTerminal(transaction: Transaction, terminal: Terminal): voi
   const { terminals } = transaction.state;
   const isKnown = terminals.some(({ id }) => id === terminal.id);
   transaction.saveRecords({
-    terminals: isKnown
-      ? terminals.map((other) => (other.id === terminal.id ? terminal : other))
-      : [...terminals, terminal],
+    terminals: isKnown ? replaceById(terminals, terminal) : [...terminals, terminal],
   });
 }
 

@@ -4,10 +4,9 @@ import { AppError } from '../../domain/AppError';
 import { LOCKOUT_DURATION_MS, MAX_FAILED_TRIES } from '../../domain/pinPolicy';
 import type { Credential } from '../../domain/staff';
 import { formatCount } from '../../domain/text';
-import { createTimestamp } from '../../domain/timestamp';
 import type { Unsubscribe } from '../../platform/interfaces';
 import { isSecretCorrect } from '../credentials';
-import type { ServiceContext } from '../ServiceContext';
+import { createLocalTimestamp, type ServiceContext } from '../ServiceContext';
 
 type RateLimit = Pick<Credential, 'failedTries' | 'lockedUntil'>;
 
@@ -66,8 +65,7 @@ export class CredentialVerifier {
       return this.saveRateLimit(salt, { failedTries, lockedUntil: null });
 
     const { clock } = this.context;
-    const endEpochMs = clock.getEpochMs() + LOCKOUT_DURATION_MS;
-    const lockedUntil = createTimestamp(endEpochMs, clock.getUtcOffsetMinutes(endEpochMs));
+    const lockedUntil = createLocalTimestamp(clock, clock.getEpochMs() + LOCKOUT_DURATION_MS);
     this.startLockout(salt);
     return this.saveRateLimit(salt, { failedTries, lockedUntil });
   }

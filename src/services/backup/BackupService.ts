@@ -13,8 +13,8 @@ import { ShopSnapshot } from '../../storage/ShopSnapshot';
 import type { ShopState } from '../../storage/ShopState';
 import { requireManager } from '../access';
 import type { DocumentService } from '../DocumentService';
+import { runLongTask, type LongTaskOptions } from '../longTask';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
-import { runLongTask, type LongTaskOptions } from './longTask';
 
 export interface BackupResult {
   fileName: string;

@@ -5,7 +5,8 @@ import {
   type BackupOverview,
 } from '../../documents/backup/BackupInspector';
 import type { BackupEnvelope } from '../../documents/backup/BackupParser';
-import { readBackup, throwReadFailure } from '../../documents/backup/readBackup';
+import { readBackup } from '../../documents/backup/readBackup';
+import { throwReadFailure } from '../../documents/fileErrors';
 import { AppError } from '../../domain/AppError';
 import { parseInput } from '../../domain/fields';
 import { pinSchema } from '../../domain/pinPolicy';
@@ -20,8 +21,8 @@ import type { PickedFile } from '../../platform/interfaces';
 import { describeUnreadableKeys } from '../../storage/describeUnreadableKeys';
 import type { CompleteShopRecords } from '../../storage/ShopWriter';
 import { createCredential } from '../credentials';
+import { runLongTask, type LongTaskOptions } from '../longTask';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
-import { runLongTask, type LongTaskOptions } from './longTask';
 import { restoreSale, type SaleRestoration } from './restoreSale';
 
 /** A backup that passed every check. */

@@ -4,12 +4,13 @@ import {
   type ParsedCatalogue,
 } from '../../documents/catalogueCsv';
 import type { ColumnAssignment } from '../../documents/catalogueImport/columns';
+import { throwReadFailure } from '../../documents/fileErrors';
 import { AppError } from '../../domain/AppError';
 import { listProductFields } from '../../domain/catalogue';
 import { planImport, type ImportPlan } from '../../domain/catalogueImport';
 import { getDay } from '../../domain/timestamp';
 import type { Clock, PickedFile } from '../../platform/interfaces';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import { requireManager } from '../access';
 import type { DocumentService } from '../DocumentService';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -120,10 +121,6 @@ function decodeUtf8(bytes: Uint8Array): string {
   } catch (cause) {
     throw new AppError('invalid_input', NOT_UTF8_CSV_MESSAGE, { cause });
   }
-}
-
-function throwReadFailure(cause: unknown): never {
-  throw new AppError('storage_failure', 'Couldn’t open this file. Choose it again.', { cause });
 }
 
 /** Runs `steps` to the end, and returns to the event loop often enough for the screen to draw. */

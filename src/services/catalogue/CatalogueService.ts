@@ -7,6 +7,7 @@ import {
   PRODUCT_LIMIT_MESSAGE,
   type ProductForm,
 } from '../../domain/catalogueForms';
+import { replaceById } from '../../domain/collections';
 import { parseInput } from '../../domain/fields';
 import type { Category } from '../../domain/product';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -48,9 +49,7 @@ export class CatalogueService {
         ...requireCategory(categories, categoryId),
         ...parseInput(createCategoryFormSchema(categories, categoryId), { name }),
       };
-      transaction.saveRecords({
-        categories: categories.map((category) => (category.id === categoryId ? renamed : category)),
-      });
+      transaction.saveRecords({ categories: replaceById(categories, renamed) });
     });
   }
 

@@ -1,7 +1,7 @@
 import type { Payment } from '../../domain/payment';
 import type { PaymentEvent } from '../../domain/paymentTransition';
 import { DAY_MS, SECOND_MS } from '../../domain/timestamp';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import type { TerminalError, TerminalResult } from '../../terminal/TerminalService';
 import { callProvider } from '../callProvider';
 import type { ServiceContext } from '../ServiceContext';
@@ -31,13 +31,13 @@ export class CheckoutSession {
   ) {}
 
   /** Returns the error that stopped the update, or null. */
-  async synchronise(payment: Payment, sendMode: SendMode): Promise<TerminalError | null> {
+  async synchronisePayment(payment: Payment, sendMode: SendMode): Promise<TerminalError | null> {
     const result = await this.obtainCheckoutRef(payment, sendMode);
     if (!result.ok) return this.recordFailure(result.error);
     if (result.value === null) return null;
 
     const checkoutRef = result.value;
-    await this.commit({ type: 'checkout_found', checkoutRef });
+    await this.commitEvent({ type: 'checkout_found', checkoutRef });
     return this.readCheckout(checkoutRef);
   }
 
@@ -53,7 +53,7 @@ export class CheckoutSession {
         return result;
       }
       if (sendMode === 'first') {
-        await this.commit({ type: 'first_request_rejected', message: result.error.message });
+        await this.commitEvent({ type: 'first_request_rejected', message: result.error.message });
         return { ok: true, value: null };
       }
     }
@@ -100,7 +100,7 @@ export class CheckoutSession {
     const isConclusive =
       this.emptySearchTimesMs.length >= REQUIRED_EMPTY_SEARCH_COUNT &&
       startedAtMs - Math.min(...this.emptySearchTimesMs) >= REQUIRED_EMPTY_SEARCH_SPAN_MS;
-    await this.commit({ type: isConclusive ? 'checkout_not_found' : 'request_failed' });
+    await this.commitEvent({ type: isConclusive ? 'checkout_not_found' : 'request_failed' });
   }
 
   private async readCheckout(checkoutRef: string): Promise<TerminalError | null> {
@@ -108,7 +108,7 @@ export class CheckoutSession {
       terminalService.getCheckout(checkoutRef),
     );
     if (!lookup.ok) return this.recordFailure(lookup.error);
-    const payment = await this.commit({ type: 'checkout_reported', checkout: lookup.value });
+    const payment = await this.commitEvent({ type: 'checkout_reported', checkout: lookup.value });
     if (!payment.isCancelRequested || !CANCELLABLE_STATUSES.includes(lookup.value.status))
       return null;
 
@@ -116,16 +116,16 @@ export class CheckoutSession {
       terminalService.cancelCheckout(checkoutRef),
     );
     if (!cancellation.ok) return this.recordFailure(cancellation.error);
-    await this.commit({ type: 'checkout_reported', checkout: cancellation.value });
+    await this.commitEvent({ type: 'checkout_reported', checkout: cancellation.value });
     return null;
   }
 
   private async recordFailure(error: TerminalError): Promise<TerminalError> {
-    await this.commit({ type: 'request_failed' });
+    await this.commitEvent({ type: 'request_failed' });
     return error;
   }
 
-  private commit(event: PaymentEvent): Promise<Payment> {
+  private commitEvent(event: PaymentEvent): Promise<Payment> {
     return commitPaymentEvent(this.context, this.paymentKey, event);
   }
 }

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isAccountLinked } from '../../domain/business';
 import { isWithinCheckoutDeadline, type Payment } from '../../domain/payment';
-import { DAY_MS, getAgeMs, MINUTE_MS, SECOND_MS } from '../../domain/timestamp';
+import { DAY_MS, getAgeMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/timestamp';
 import type { TerminalError } from '../../terminal/TerminalService';
 import type { ServiceContext } from '../ServiceContext';
 import { CheckoutSession, type SendMode } from './CheckoutSession';
@@ -15,7 +16,7 @@ const BACKGROUND_POLL_INTERVAL_MS = 15 * SECOND_MS;
 const UPDATE_TIMEOUT_MS = 120 * SECOND_MS;
 const LATE_APPROVAL_WINDOW_MS = 10 * MINUTE_MS;
 /** No create request stays in transit for this long. */
-const MAX_REQUEST_DELAY_MS = 60 * MINUTE_MS;
+const MAX_REQUEST_DELAY_MS = HOUR_MS;
 export const CHECKOUT_RETENTION_MS = 30 * DAY_MS;
 
 /** The latest lookup of the payment on screen. */
@@ -47,13 +48,13 @@ export class PaymentTracker {
   ) {}
 
   /** Sends the checkout request of a payment that is already stored. */
-  send(payment: Payment, sendMode: 'first' | 'resend'): Promise<PollOutcome> {
-    this.getTracked(payment).requestedSend = sendMode;
+  sendPayment(payment: Payment, sendMode: 'first' | 'resend'): Promise<PollOutcome> {
+    this.getTrackedPayment(payment).requestedSend = sendMode;
     return this.lookUp(payment);
   }
 
   lookUp({ id }: Payment): Promise<PollOutcome> {
-    return this.poller.pollNow(id, () => this.poll(id));
+    return this.poller.pollNow(id, () => this.pollPayment(id));
   }
 
   /** `recent` omits cancellations whose polling window has passed. */
@@ -82,20 +83,19 @@ export class PaymentTracker {
     };
   }
 
-  private async poll(paymentId: string): Promise<PollOutcome> {
+  private async pollPayment(paymentId: string): Promise<PollOutcome> {
     const payment = this.findTrackablePayment(paymentId);
     if (!payment) {
       this.trackedPayments.delete(paymentId);
       return STOP_POLLING;
     }
     const { business } = this.context.store.getState();
-    if (!business?.linkedAt || business.accountRef !== payment.accountRef)
-      return this.suspendUntilRelink(payment);
+    if (!isAccountLinked(business, payment.accountRef)) return this.suspendUntilRelink(payment);
 
     if (this.getMsSinceUpdate(payment) >= UPDATE_TIMEOUT_MS) {
       await commitPaymentEvent(this.context, payment, { type: 'update_timed_out' });
     }
-    const error = await this.getTracked(payment).session.synchronise(
+    const error = await this.getTrackedPayment(payment).session.synchronisePayment(
       payment,
       this.takeSendMode(payment),
     );
@@ -123,7 +123,7 @@ export class PaymentTracker {
   private isKnownNotCreated(paymentId: string): boolean {
     const payment = this.findTrackablePayment(paymentId);
     if (payment?.closeReason !== 'not_created') return false;
-    const { trackedSinceMonotonicMs } = this.getTracked(payment);
+    const { trackedSinceMonotonicMs } = this.getTrackedPayment(payment);
     return this.context.clock.getMonotonicMs() - trackedSinceMonotonicMs >= MAX_REQUEST_DELAY_MS;
   }
 
@@ -135,7 +135,7 @@ export class PaymentTracker {
   }
 
   private takeSendMode(payment: Payment): SendMode {
-    const tracked = this.getTracked(payment);
+    const tracked = this.getTrackedPayment(payment);
     const { requestedSend } = tracked;
     tracked.requestedSend = 'none';
     const sendMode =
@@ -184,7 +184,7 @@ export class PaymentTracker {
 
   /** Uses the monotonic clock from the first observation of each update. */
   private getMsSinceUpdate(payment: Payment): number {
-    const tracked = this.getTracked(payment);
+    const tracked = this.getTrackedPayment(payment);
     const nowMs = this.context.clock.getMonotonicMs();
     if (tracked.updatedAt !== payment.updatedAt) {
       tracked.updatedAt = payment.updatedAt;
@@ -193,7 +193,7 @@ export class PaymentTracker {
     return nowMs - tracked.updatedAtMonotonicMs;
   }
 
-  private getTracked(payment: Payment): TrackedPayment {
+  private getTrackedPayment(payment: Payment): TrackedPayment {
     const { clock } = this.context;
     const { id, saleId, updatedAt } = payment;
     const tracked = this.trackedPayments.get(id) ?? {

@@ -1,8 +1,10 @@
-import type { Payment } from '../../domain/payment';
+import { isAccountLinked } from '../../domain/business';
+import { getProviderPaymentRef, type Payment } from '../../domain/payment';
 import { isRefundBlocking, type Refund } from '../../domain/refund';
 import { replaceRefund, type Sale } from '../../domain/sale';
 import { getAgeMs, MINUTE_MS, SECOND_MS } from '../../domain/timestamp';
-import { requireBusiness, type Transaction } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
+import type { Transaction } from '../../storage/Transaction';
 import type { ListedRefund, ProviderRefund, TerminalResult } from '../../terminal/TerminalService';
 import { callProvider } from '../callProvider';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -32,22 +34,23 @@ export class RefundTracker {
   ) {}
 
   /** Makes the first request for a refund that was just stored. */
-  async send(refundId: string): Promise<void> {
+  async sendRefund(refundId: string): Promise<void> {
     this.unsentRefundIds.add(refundId);
-    await this.lookUp(refundId);
+    await this.lookUpRefund(refundId);
   }
 
   async lookUpAll(): Promise<void> {
-    await Promise.all(this.listPendingRefunds().map(({ refund }) => this.lookUp(refund.id)));
+    await Promise.all(this.listPendingRefunds().map(({ refund }) => this.lookUpRefund(refund.id)));
   }
 
-  private lookUp(refundId: string): Promise<PollOutcome> {
-    return this.poller.pollNow(refundId, () => this.poll(refundId));
+  private lookUpRefund(refundId: string): Promise<PollOutcome> {
+    return this.poller.pollNow(refundId, () => this.pollRefund(refundId));
   }
 
-  private async poll(refundId: string): Promise<PollOutcome> {
+  private async pollRefund(refundId: string): Promise<PollOutcome> {
     const pending = this.listPendingRefunds().find(({ refund }) => refund.id === refundId);
-    if (!pending || !this.isAccountLinked(pending.payment)) return STOP_POLLING;
+    const { business } = this.context.store.getState();
+    if (!pending || !isAccountLinked(business, pending.payment.accountRef)) return STOP_POLLING;
     // An abandoned refund is never resent, because the manager may have made it another way.
     if (pending.refund.abandonment && pending.refund.providerRefundRef === null)
       return this.searchRefund(pending);
@@ -65,11 +68,6 @@ export class RefundTracker {
     await this.commitUpdate(pending, { status: 'failed', providerRefundRef: null }, error.message);
     this.unsentRefundIds.delete(refundId);
     return STOP_POLLING;
-  }
-
-  private isAccountLinked(payment: Payment): boolean {
-    const { business } = this.context.store.getState();
-    return Boolean(business?.linkedAt) && business?.accountRef === payment.accountRef;
   }
 
   /** Looks for the refund among those of its payment, which cannot create one. */
@@ -158,11 +156,6 @@ export class RefundTracker {
         ),
       );
   }
-}
-
-function getProviderPaymentRef({ id, providerPaymentRef }: Payment): string {
-  if (providerPaymentRef === null) throw new Error(`Payment ${id} has no providerPaymentRef.`);
-  return providerPaymentRef;
 }
 
 /** The provider does not return idempotency keys, so a refund is matched by its amount. */

@@ -14,15 +14,15 @@ import {
 } from '../../domain/payment';
 import { findBlockingPayment, getDueMinor, type Sale } from '../../domain/sale';
 import { addPayment, completeIfSettled } from '../../domain/settlement';
-import { findDefaultTerminal, listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { findDefaultTerminal, findPairedTerminal, type Terminal } from '../../domain/terminal';
 import { SECOND_MS } from '../../domain/timestamp';
-import type { ShopState } from '../../storage/ShopState';
-import { requireBusiness, type Transaction } from '../../storage/Transaction';
+import { requireBusiness, type ShopState } from '../../storage/ShopState';
+import type { Transaction } from '../../storage/Transaction';
 import { isManagerSignedIn, requireShift, requireStaff } from '../access';
 import { getOpenCart } from '../sales/saleChanges';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
 import { runTillOperation } from '../tillOperation';
-import { waitAtMost } from '../timing';
+import { waitWithTimeout } from '../timing';
 import type { PaymentTracker } from './PaymentTracker';
 import type { PollOutcome } from './Poller';
 
@@ -84,7 +84,7 @@ export class TenderService {
       const payment = await this.context.database.transact((transaction) =>
         this.stageCardPayment(transaction, charge, approvalCount),
       );
-      void this.tracker.send(payment, 'first');
+      void this.tracker.sendPayment(payment, 'first');
       return payment;
     });
   }
@@ -94,7 +94,7 @@ export class TenderService {
     return runTillOperation(this.context, async () => {
       const { store, clock, database } = this.context;
       if (store.getState().isOnline)
-        await waitAtMost(clock, CASH_LOOKUP_TIMEOUT_MS, this.lookUpEarlierAttempts());
+        await waitWithTimeout(clock, CASH_LOOKUP_TIMEOUT_MS, this.lookUpEarlierAttempts());
       return database.transact((transaction) => this.stageCashPayment(transaction, tender));
     });
   }
@@ -161,7 +161,7 @@ export class TenderService {
     const terminal =
       terminalId === undefined
         ? findDefaultTerminal(state.terminals, requireBusiness(state).defaultTerminalId)
-        : listPairedTerminals(state.terminals).find(({ id }) => id === terminalId);
+        : findPairedTerminal(state.terminals, terminalId);
     if (!terminal)
       throw new AppError('no_terminal', 'That terminal is no longer paired. Choose another.');
 

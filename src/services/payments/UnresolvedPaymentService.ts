@@ -31,7 +31,7 @@ export class UnresolvedPaymentService {
     const retriedPayment = await commitPaymentEvent(this.context, payment, {
       type: 'retry_requested',
     });
-    if (retriedPayment.status === 'sent') void this.tracker.send(retriedPayment, 'resend');
+    if (retriedPayment.status === 'sent') void this.tracker.sendPayment(retriedPayment, 'resend');
   }
 
   /** Moves the sale at the till to the open sales and cancels its checkout when that is possible. */

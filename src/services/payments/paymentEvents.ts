@@ -2,9 +2,10 @@ import type { Payment } from '../../domain/payment';
 import { transitionPayment, type PaymentEvent } from '../../domain/paymentTransition';
 import { replacePayment } from '../../domain/sale';
 import { recordApproval } from '../../domain/settlement';
-import type { Terminal } from '../../domain/terminal';
+import { findPairedTerminal } from '../../domain/terminal';
 import type { Timestamp } from '../../domain/timestamp';
 import type { Transaction } from '../../storage/Transaction';
+import { stageTerminal } from '../account/terminalChanges';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
 
 /** Applies `event` to the stored payment and commits its effect on the sale. */
@@ -39,11 +40,6 @@ function stageTerminalContact(
   terminalId: string | null,
   now: Timestamp,
 ): void {
-  const { terminals } = transaction.state;
-  const terminal = terminals.find(({ id, status }) => id === terminalId && status !== 'unpaired');
-  if (!terminal) return;
-  const seenTerminal: Terminal = { ...terminal, status: 'paired', lastSeenAt: now };
-  transaction.saveRecords({
-    terminals: terminals.map((other) => (other === terminal ? seenTerminal : other)),
-  });
+  const terminal = findPairedTerminal(transaction.state.terminals, terminalId);
+  if (terminal) stageTerminal(transaction, { ...terminal, status: 'paired', lastSeenAt: now });
 }

@@ -158,7 +158,7 @@ export class RefundService {
       return newGroup;
     });
     for (const { id, method } of group.refunds) {
-      if (method === 'card') void this.tracker.send(id);
+      if (method === 'card') void this.tracker.sendRefund(id);
     }
     return group;
   }

@@ -1,8 +1,8 @@
 import { AppError } from '../../domain/AppError';
-import type { Payment } from '../../domain/payment';
+import { getProviderPaymentRef, type Payment } from '../../domain/payment';
 import { getExternalRefundMinor, type ExternalRefunds } from '../../domain/refundPlan';
 import type { Sale } from '../../domain/sale';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import { callProvider, convertTerminalError } from '../callProvider';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -30,9 +30,8 @@ export async function readCardRefundLimits(
 
 async function readReportedMinor(
   context: ServiceContext,
-  { id, accountRef, providerPaymentRef }: Payment,
+  payment: Payment,
 ): Promise<number | AppError> {
-  if (providerPaymentRef === null) throw new Error(`Payment ${id} has no providerPaymentRef.`);
   const state = context.store.getState();
   const business = requireBusiness(state);
   if (business.linkedAt === null) {
@@ -41,7 +40,7 @@ async function readReportedMinor(
       'Your terminal account isn’t linked. Link it in Settings to refund a card.',
     );
   }
-  if (business.accountRef !== accountRef) {
+  if (business.accountRef !== payment.accountRef) {
     return new AppError(
       'account_unlinked',
       'This card was charged through a different terminal account. Refund it from that account.',
@@ -51,7 +50,7 @@ async function readReportedMinor(
     return new AppError('offline', 'You’re offline. Reconnect to refund a card.');
 
   const result = await callProvider(context, (terminalService) =>
-    terminalService.getRefundedAmount(providerPaymentRef),
+    terminalService.getRefundedAmount(getProviderPaymentRef(payment)),
   );
   return result.ok ? result.value : convertTerminalError(result.error);
 }

@@ -20,25 +20,19 @@ import { listLedgerEntries } from '../../domain/ledger';
 import { getDay, type Day } from '../../domain/timestamp';
 import { readSales } from '../../storage/loadShop';
 import { readDayRecords, readRangeTotals } from '../../storage/reportQueries';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import { requireManager } from '../access';
 import type { DocumentService } from '../DocumentService';
+import { assertNotAborted, type LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 
 export type ReportCsvKind = 'payments' | 'refunds' | 'tax';
-
-export interface ExportOptions {
-  /** Receives a fraction from 0 to 1 after each day. */
-  onProgress?: (fraction: number) => void;
-  /** Aborting stops the export, and nothing is shared. */
-  signal?: AbortSignal;
-}
 
 export type ExportResult =
   /** Each unreadable sale is also marked by a row in the file. */
   { status: 'shared'; unreadableSaleCount: number } | { status: 'cancelled' };
 
-interface ExportJob extends ExportOptions {
+interface ExportJob extends LongTaskOptions {
   range: DayRange;
   appendRows(rows: string[][]): Promise<void>;
   unreadableSaleIds: Set<string>;
@@ -59,10 +53,11 @@ export class ReportExportService {
     private readonly documents: DocumentService,
   ) {}
 
+  /** Progress is reported after each day. An aborted export shares nothing. */
   async shareCsv(
     kind: ReportCsvKind,
     range: DayRange,
-    options: ExportOptions = {},
+    options: LongTaskOptions = {},
   ): Promise<ExportResult> {
     requireManager(this.context.store.getState());
     const { firstDay, lastDay } = parseInput(dayRangeSchema, range);
@@ -135,9 +130,9 @@ export class ReportExportService {
   }
 
   /** The app can lock during a long export, and the share sheet must not open over the PIN pad. */
-  private assertCanContinue({ signal }: ExportOptions): void {
+  private assertCanContinue({ signal }: LongTaskOptions): void {
     requireManager(this.context.store.getState());
-    if (signal?.aborted) throw new Error('The export was aborted through its signal.');
+    assertNotAborted(signal);
   }
 
   private getShop(): CsvShop {

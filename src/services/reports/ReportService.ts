@@ -5,8 +5,8 @@ import { compareNet, type Report } from '../../domain/report';
 import { getBaseline, getPeriodRange, type ReportPeriod } from '../../domain/reportPeriod';
 import { getDay } from '../../domain/timestamp';
 import { getNetMinor } from '../../domain/totals';
+import { listSaleIds } from '../../storage/keys';
 import {
-  includesSaleKey,
   PRODUCT_SHARD_INDEXES,
   readBaselineNetMinor,
   readProductShard,
@@ -36,7 +36,7 @@ export class ReportService {
         range,
         totals,
         comparison: compareNet(getNetMinor(totals), previousNetMinor, baseline),
-        hasUnreadableSales: includesSaleKey(store.getState().unreadableKeys),
+        hasUnreadableSales: listSaleIds(store.getState().unreadableKeys).length > 0,
       };
     });
   }

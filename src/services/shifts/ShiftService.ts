@@ -19,11 +19,12 @@ import { SECOND_MS } from '../../domain/timestamp';
 import type { JsonStore } from '../../storage/JsonStore';
 import { readShifts } from '../../storage/loadShop';
 import { readLedgerTotals, readShift } from '../../storage/shiftQueries';
-import { requireBusiness, type Transaction } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
+import type { Transaction } from '../../storage/Transaction';
 import { requireStaff } from '../access';
 import type { LookupService } from '../payments/LookupService';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
-import { waitAtMost } from '../timing';
+import { waitWithTimeout } from '../timing';
 import { reconcileShift } from './reconcileShift';
 import {
   assertShiftAccess,
@@ -123,13 +124,14 @@ export class ShiftService {
   async reconcileCardPayments(shiftId: string): Promise<Reconciliation | null> {
     const { clock, store } = this.context;
     const shift = requireAccessibleOpenShift(store.getState(), shiftId);
-    await waitAtMost(clock, LOOKUP_TIMEOUT_MS, this.lookups.lookUpAll('all'));
+    await waitWithTimeout(clock, LOOKUP_TIMEOUT_MS, this.lookups.lookUpAll('all'));
 
-    const reconciliation = reconcileShift(this.context, shift);
-    const timeoutResult = waitAtMost(clock, RECONCILIATION_TIMEOUT_MS, reconciliation).then(() =>
-      createReconciliation([], 'no_answer'),
+    const reconciliation = await waitWithTimeout(
+      clock,
+      RECONCILIATION_TIMEOUT_MS,
+      reconcileShift(this.context, shift),
     );
-    return Promise.race([reconciliation, timeoutResult]);
+    return reconciliation === undefined ? createReconciliation([], 'no_answer') : reconciliation;
   }
 
   /** Returns the Z-report. */

@@ -16,11 +16,11 @@ import { listPairedTerminals } from '../../domain/terminal';
 import { createTimestamp, DAY_MS, getAgeMs, getDay, MINUTE_MS } from '../../domain/timestamp';
 import { readSales, readShifts } from '../../storage/loadShop';
 import { readSaleIds } from '../../storage/shiftQueries';
-import { requireBusiness } from '../../storage/Transaction';
+import { requireBusiness } from '../../storage/ShopState';
 import type { TerminalError } from '../../terminal/TerminalService';
 import { callProvider } from '../callProvider';
 import { CHECKOUT_RETENTION_MS } from '../payments/PaymentTracker';
-import type { ServiceContext } from '../ServiceContext';
+import { createLocalTimestamp, type ServiceContext } from '../ServiceContext';
 
 /** How far this device's clock can be ahead of the provider's without hiding a checkout. */
 const CLOCK_SKEW_MS = 15 * MINUTE_MS;
@@ -167,7 +167,7 @@ function describeUnrecordedCheckout(
   { createdAtMs, deviceId, requestedMinor }: TerminalCheckout,
 ): CardDifference {
   return {
-    at: createTimestamp(createdAtMs, context.clock.getUtcOffsetMinutes(createdAtMs)),
+    at: createLocalTimestamp(context.clock, createdAtMs),
     terminalName: getTerminalName(context, deviceId),
     receiptNo: null,
     recordedMinor: null,

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/AppError';
+import { replaceById } from '../../domain/collections';
 import type { Staff } from '../../domain/staff';
 import { isLastManager, canSignInAsManager } from '../../domain/staffRules';
 import type { ShopState } from '../../storage/ShopState';
@@ -21,8 +22,6 @@ export function updateStaffMember(
   if (isLastManager(state.staff, staffId) && !canSignInAsManager(updatedMember)) {
     throw new AppError('conflict', 'The shop needs a manager. Make someone else a manager first.');
   }
-  transaction.saveRecords({
-    staff: state.staff.map((member) => (member.id === staffId ? updatedMember : member)),
-  });
+  transaction.saveRecords({ staff: replaceById(state.staff, updatedMember) });
   return updatedMember;
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { parseJson } from '../../domain/json';
 import type { SecureStorage } from '../../platform/interfaces';
 import type { TerminalResult } from '../TerminalService';
 import { createRejection, type Failure } from './squareErrors';
-import { parseJson } from './squareHttp';
 
 const STORAGE_KEY = 'square.credentials';
 

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { DAY_MS, HOUR_MS } from '../../domain/timestamp';
 import type { SecureStorage } from '../../platform/interfaces';
 import type { TerminalResult } from '../TerminalService';
 import { CredentialStore, type Credentials } from './CredentialStore';
@@ -12,11 +13,10 @@ import {
 } from './squareHttp';
 import { tokenResponseSchema } from './squareSchemas';
 
-const HOUR_MS = 3_600_000;
 /** Square advises a weekly refresh. An access token lasts 30 days. */
-const REFRESH_AGE_MS = 7 * 24 * HOUR_MS;
+const REFRESH_AGE_MS = 7 * DAY_MS;
 const EARLY_REFRESH_INTERVAL_MS = HOUR_MS;
-/** The second attempt can use a token that another call obtained and that has since lapsed. */
+/** The second attempt can use a token that another call obtained and that has since expired. */
 const MAX_ATTEMPT_COUNT = 3;
 const WITHDRAWN_MESSAGE = 'This was stopped before it was sent.';
 

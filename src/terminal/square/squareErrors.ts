@@ -1,3 +1,4 @@
+import { NO_CONNECTION_MESSAGE } from '../../domain/chargeAvailability';
 import type { RejectionCode, TerminalError, TerminalResult } from '../TerminalService';
 import { errorResponseSchema, type SquareError } from './squareSchemas';
 
@@ -28,7 +29,7 @@ const REJECTION_MESSAGES: Record<RejectionCode, string> = {
 };
 
 const UNKNOWN_MESSAGES: Record<Extract<TerminalError, { kind: 'unknown' }>['code'], string> = {
-  unreachable: 'No connection to terminal service',
+  unreachable: NO_CONNECTION_MESSAGE,
   rate_limited: 'Square is busy. Wait a moment.',
   provider_error: 'Square is not answering properly. Wait a moment.',
 };

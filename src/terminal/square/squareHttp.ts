@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { parseJson } from '../../domain/json';
 import type { Clock } from '../../platform/interfaces';
 import type { TerminalResult } from '../TerminalService';
 import { SQUARE_BASE_URLS, type SquareConfiguration } from './squareConfiguration';
@@ -59,15 +60,6 @@ export function buildUrl(
   );
   const search = parameters.length > 0 ? `?${parameters.join('&')}` : '';
   return `${SQUARE_BASE_URLS[configuration.environment]}${path}${search}`;
-}
-
-/** Returns undefined for text that is not JSON, which every schema then rejects. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 async function fetchAndParse<Value>(

@@ -1,4 +1,4 @@
-import type { ServiceContext } from '../ServiceContext';
+import type { ServiceContext } from './ServiceContext';
 
 export interface LongTaskOptions {
   /** Receives a fraction from 0 to 1 after each batch. */
@@ -16,10 +16,14 @@ export async function runLongTask<Result>(
   const releaseWakeLock = wakeLock.acquire();
   try {
     return await work((fraction) => {
-      if (signal?.aborted) throw new Error('The task was aborted through its signal.');
+      assertNotAborted(signal);
       onProgress?.(fraction);
     });
   } finally {
     releaseWakeLock();
   }
+}
+
+export function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The task was aborted through its signal.');
 }
