@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { IdleLockProvider } from './screens/auth/IdleLockProvider';
-import { RebuildCover } from './screens/recovery/RebuildCover';
+import { RebuildOverlay } from './screens/recovery/RebuildOverlay';
 import { RenderErrorScreen } from './screens/recovery/RenderErrorScreen';
 import { StartupFailureScreen } from './screens/recovery/StartupFailureScreen';
 import { StorageWarningBar } from './screens/recovery/StorageWarningBar';
@@ -54,7 +54,7 @@ function AppContent(): ReactElement | null {
 
   if (!areFontsReady) return null;
   return (
-    <RebuildCover>
+    <RebuildOverlay>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {startup.status === 'failed' && (
         <StartupFailureScreen error={startup.error} onRetry={startup.retry} />
@@ -67,6 +67,6 @@ function AppContent(): ReactElement | null {
           <StorageWarningBar />
         </IdleLockProvider>
       )}
-    </RebuildCover>
+    </RebuildOverlay>
   );
 }

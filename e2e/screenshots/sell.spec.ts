@@ -183,6 +183,22 @@ test('no open sales', async ({ page, openApp, captureScreen }) => {
   await captureScreen('sell-open-sales-empty');
 });
 
+test('a card payment that the customer cancelled', async ({
+  page,
+  openApp,
+  captureScreenVariants,
+}) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await page.evaluate(() => tillwayDev.terminal.setNextOutcome({ kind: 'buyer_cancels' }));
+  await addProducts(page, 'Flat white');
+  await pressButton(page, 'Charge €3.40');
+  await expect(page.getByRole('heading', { name: 'Cancelled on the terminal' })).toBeVisible();
+  await pressButton(page, 'Back to sale');
+  await expect(page.getByText('The last card payment didn’t go through.')).toBeVisible();
+  await captureScreenVariants('sell-last-payment-failed');
+});
+
 test('cash-only sale and unlinked account', async ({ page, openApp, captureScreen }) => {
   await openApp({ saleCount: 0, productCount: 10_000 });
   await signIn(page);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_RECOVERY_CODE } from '../../dev/sampleShop/sampleRecords';
+import type { Business } from '../../src/domain/business';
 import type { Staff } from '../../src/domain/staff';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
@@ -61,4 +62,25 @@ test('Forgot PIN', async ({ page, openApp, captureScreen, captureScreenVariants 
   await pressDigits(page, '8642');
   await captureScreenVariants('forgot-done');
   await expectAccessible(page);
+});
+
+test('Forgot PIN without a recovery code or another manager', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp({ saleCount: 0 });
+  await page.evaluate(async () => {
+    const business = JSON.parse(
+      (await tillwayDev.store.getMany(['business'])).business!,
+    ) as Business;
+    await tillwayDev.store.setMany({
+      business: JSON.stringify({ ...business, recoveryCredential: null }),
+    });
+    tillwayDev.restart();
+  });
+  await page.getByRole('radio', { name: 'Maya' }).click();
+  await page.getByRole('button', { name: 'Forgot PIN?' }).click();
+  await expect(page.getByRole('heading', { name: 'Restore your backup again' })).toBeVisible();
+  await captureScreen('forgot-only-manager');
 });

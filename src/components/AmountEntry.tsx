@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatMoney } from '../domain/money';
 import { createStyles } from '../theme/createStyles';
-import { useIsShortWindow } from '../theme/useIsShortWindow';
+import { useIsShortWindow, useIsVeryShortWindow } from '../theme/useIsShortWindow';
 import { appendDigits, DEFAULT_MAX_INPUT_MINOR, removeLastDigit } from './amountInput';
 import { AmountText } from './AmountText';
 import { AppText } from './AppText';
@@ -36,18 +36,7 @@ export function AmountEntry({
   const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.container, isShortWindow && styles.shortContainer]}>
-      <View accessible aria-live="polite" style={!isShortWindow && styles.amount}>
-        <AppText variant="meta" tone="secondary" align="center">
-          {caption}
-        </AppText>
-        <AmountText
-          variant={isShortWindow ? 'display' : 'amount'}
-          tone={valueMinor === 0 ? 'secondary' : 'primary'}
-          align="center"
-        >
-          {formatMoney(valueMinor, currency)}
-        </AmountText>
-      </View>
+      <CaptionedAmount caption={caption} currency={currency} valueMinor={valueMinor} />
       {children}
       <View style={styles.keypad}>
         <Keypad
@@ -61,9 +50,47 @@ export function AmountEntry({
   );
 }
 
+function CaptionedAmount({
+  caption,
+  currency,
+  valueMinor,
+}: Pick<AmountEntryProps, 'caption' | 'currency' | 'valueMinor'>): ReactElement {
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const isVeryShortWindow = useIsVeryShortWindow();
+  const amount = formatMoney(valueMinor, currency);
+  const tone = valueMinor === 0 ? 'secondary' : 'primary';
+
+  if (isVeryShortWindow) {
+    return (
+      <View accessible aria-live="polite" style={styles.inlineRow}>
+        <AppText variant="meta" tone="secondary" style={styles.inlineCaption}>
+          {caption}
+        </AppText>
+        <AmountText variant="headline" tone={tone} align="right" style={styles.inlineAmount}>
+          {amount}
+        </AmountText>
+      </View>
+    );
+  }
+  return (
+    <View accessible aria-live="polite" style={!isShortWindow && styles.amount}>
+      <AppText variant="meta" tone="secondary" align="center">
+        {caption}
+      </AppText>
+      <AmountText variant={isShortWindow ? 'display' : 'amount'} tone={tone} align="center">
+        {amount}
+      </AmountText>
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ spacing }) => ({
   container: { flexGrow: 1, gap: spacing.gap },
   shortContainer: { gap: 6 },
   amount: { gap: spacing.xs, paddingVertical: spacing.grid },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineCaption: { maxWidth: '50%' },
+  inlineAmount: { flex: 1 },
   keypad: { marginTop: 'auto' },
 }));

@@ -45,10 +45,10 @@ export function Card({
 }: CardProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
-  const outline = tone && {
+  const borderStyle = tone && {
     borderColor: tone === 'accent' ? tones.accent.color : applyOpacity(tones[tone].color, 0.5),
   };
-  const cardStyle = [styles.card, isDivided && styles.divided, outline, style];
+  const cardStyle = [styles.card, isDivided && styles.divided, borderStyle, style];
   const content = (
     <>
       {title ? (

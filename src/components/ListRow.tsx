@@ -46,10 +46,10 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isCrowded = useIsNarrowWindow() && Boolean(value || badge);
+  const isIconHidden = useIsNarrowWindow() && Boolean(value || badge);
   const content = (
     <>
-      {icon && !isCrowded ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && !isIconHidden ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" tone={titleTone}>
           {title}

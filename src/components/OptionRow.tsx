@@ -28,7 +28,7 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactElement {
   const { colors, sizes } = useTheme();
-  const tick = (
+  const checkMark = (
     <View style={{ width: sizes.icon }}>
       {isSelected && <Check size={sizes.icon} color={colors.accent} />}
     </View>
@@ -41,7 +41,7 @@ export function OptionRow({
         subtitle={subtitle}
         icon={icon}
         badge={badge}
-        trailing={tick}
+        trailing={checkMark}
       />
     </Touchable>
   );

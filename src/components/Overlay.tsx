@@ -78,7 +78,7 @@ function OverlayContent({
     [entryProgress],
   );
   const fadeStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
-  const riseStyle = useAnimatedStyle(() => ({
+  const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE }],
   }));
 
@@ -101,14 +101,14 @@ function OverlayContent({
           ]}
         >
           <Animated.View
-            // The escape gesture travels up the native views, so this one must not be flattened.
+            // The escape gesture bubbles through the native views, so this one must not be flattened.
             collapsable={false}
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
               isBottom ? [styles.bottomPanel, bottomInsets] : styles.centerPanel,
               hasFixedHeight && styles.fixedHeight,
-              riseStyle,
+              slideStyle,
             ]}
           >
             {children}

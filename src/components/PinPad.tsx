@@ -17,7 +17,7 @@ interface PinPadProps {
   onChange: (pin: string) => void;
   minLength: number;
   maxLength: number;
-  /** Adds a tick key, named "Continue", that is enabled from `minLength` digits. */
+  /** Adds a submit key, named "Continue", that is enabled from `minLength` digits. */
   onSubmit?: () => void;
   hint?: string;
   /** Replaces the hint. The dots shake whenever it changes to a new message. */

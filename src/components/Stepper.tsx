@@ -10,14 +10,14 @@ import type { IconComponent } from './IconComponent';
 import { Touchable } from './Touchable';
 
 interface StepperProps {
-  /** Names the buttons: "Add one X", "Remove one X" and, at the bin, "Remove X". */
+  /** Names the buttons: "Add one X", "Remove one X" and, for the last unit, "Remove X". */
   itemName: string;
   value: number;
-  /** Receives 0 when the bin is pressed. */
+  /** Receives 0 when the last unit is removed. */
   onChange: (value: number) => void;
   max?: number;
   /** Pass false where 0 is an ordinary value and removes nothing. */
-  hasBin?: boolean;
+  isRemovable?: boolean;
   isDisabled?: boolean;
 }
 
@@ -26,12 +26,12 @@ export function Stepper({
   value,
   onChange,
   max = Infinity,
-  hasBin = true,
+  isRemovable = true,
   isDisabled = false,
 }: StepperProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isBin = hasBin && value === 1;
+  const isRemoveButton = isRemovable && value === 1;
 
   function renderButton(Icon: IconComponent, label: string, nextValue: number): ReactElement {
     const isEnabled = !isDisabled && nextValue >= 0 && nextValue <= max;
@@ -50,8 +50,8 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       {renderButton(
-        isBin ? Trash2 : Minus,
-        isBin ? `Remove ${itemName}` : `Remove one ${itemName}`,
+        isRemoveButton ? Trash2 : Minus,
+        isRemoveButton ? `Remove ${itemName}` : `Remove one ${itemName}`,
         value - 1,
       )}
       <AppText

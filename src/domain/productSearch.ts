@@ -37,6 +37,11 @@ export function findProductBySku(products: readonly Product[], sku: string): Pro
   );
 }
 
+/** Whether submitted `text` is a name search and not a scanned code. A number is always a code. */
+export function isNameSearch(products: readonly Product[], text: string): boolean {
+  return !/^\d+$/.test(text) && searchProducts(products, text).length > 0;
+}
+
 function getSearchIndex(products: readonly Product[]): SearchEntry[] {
   let searchIndex = searchIndexes.get(products);
   if (!searchIndex) {

@@ -1,3 +1,4 @@
+import { formatMoney } from './money';
 import type { Discount } from './pricing';
 import type { SaleLine } from './sale';
 import { formatInteger } from './text';
@@ -10,4 +11,14 @@ export function formatLineLabel({ qty, name }: SaleLine): string {
 /** Examples: "Discount (10%)", and "Discount" for a fixed amount. */
 export function formatDiscountLabel(discount: Discount | null): string {
   return discount?.kind === 'percent' ? `Discount (${discount.percent}%)` : 'Discount';
+}
+
+/** Examples: "10%", and "€0.50" for a fixed amount. */
+export function formatLineDiscount(
+  { discount, lineDiscountMinor }: SaleLine,
+  currency: string,
+): string {
+  return discount?.kind === 'percent'
+    ? `${discount.percent}%`
+    : formatMoney(lineDiscountMinor, currency);
 }

@@ -1,6 +1,6 @@
 export const spacing = { xs: 4, sm: 8, grid: 10, gap: 12, card: 14, gutter: 16, lg: 24, xl: 32 };
 
-export const radii = { small: 8, control: 12, card: 14, sheet: 22, pill: 999 };
+export const radii = { control: 12, card: 14, sheet: 22, pill: 999 };
 
 export const sizes = {
   touchTarget: 48,
@@ -9,7 +9,6 @@ export const sizes = {
   pill: 36,
   row: 62,
   header: 56,
-  iconTile: 40,
   icon: 20,
   contentMaxWidth: 600,
   dialogMaxWidth: 480,

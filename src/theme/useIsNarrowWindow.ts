@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const NARROW_WINDOW_MAX_WIDTH = 290;
 
-/** True with large text on a small phone, where words need the room of decorative icons. */
+/** True with large text on a small phone, where labels need the width of decorative icons. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < NARROW_WINDOW_MAX_WIDTH;

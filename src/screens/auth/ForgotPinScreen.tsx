@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import type { Credential, Staff } from '../../domain/staff';
+import { isLastManager } from '../../domain/staffRules';
 import { getFirstName } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
@@ -16,10 +17,25 @@ import { useBackButton } from '../shared/useBackButton';
 import { NewRecoveryCodeView } from '../staff/NewRecoveryCodeView';
 import { CredentialPad } from './CredentialPad';
 
+const STAFF_SETTINGS_ADVICE =
+  'They can sign in and give you a new PIN in Settings, under Staff. Your sales and shift stay as they are.';
+
+const ADVICE = {
+  cashier: { title: 'Ask a manager', text: STAFF_SETTINGS_ADVICE },
+  manager: { title: 'Ask another manager', text: STAFF_SETTINGS_ADVICE },
+  // A restored shop has no recovery code until its manager signs in.
+  lastManager: {
+    title: 'Restore your backup again',
+    text: 'Nobody else can reset your PIN yet. Check that your backup file is saved outside Tillway, then reinstall the app, restore the file and choose a new PIN.',
+  },
+};
+
 export function ForgotPinScreen({ navigation, route }: ScreenProps<'ForgotPin'>): ReactElement {
   const backButton = useBackButton();
   const { recoveryCredential } = useBusiness();
   const member = useShop(({ staff }) => staff.find(({ id }) => id === route.params.staffId));
+
+  const isOnlyManager = useShop(({ staff }) => isLastManager(staff, route.params.staffId));
 
   if (member?.role === 'manager' && recoveryCredential)
     return <ManagerRecovery manager={member} recoveryCredential={recoveryCredential} />;
@@ -32,8 +48,7 @@ export function ForgotPinScreen({ navigation, route }: ScreenProps<'ForgotPin'>)
     >
       <EmptyState
         icon={KeyRound}
-        title={member?.role === 'manager' ? 'Ask another manager' : 'Ask a manager'}
-        text="They can sign in and give you a new PIN in Settings, under Staff. Your sales and shift stay as they are."
+        {...ADVICE[isOnlyManager ? 'lastManager' : (member?.role ?? 'cashier')]}
       />
     </Screen>
   );
@@ -47,6 +62,7 @@ interface ManagerRecoveryProps {
 function ManagerRecovery({ manager, recoveryCredential }: ManagerRecoveryProps): ReactElement {
   const { session } = useServices();
   const backButton = useBackButton();
+  const isOnlyManager = useShop(({ staff }) => isLastManager(staff, manager.id));
   const [verifiedCode, setVerifiedCode] = useState<string | null>(null);
   const [nextCode, setNextCode] = useState<string | null>(null);
   const recoverPin = useAction(async (code: string, pin: string) =>
@@ -71,7 +87,11 @@ function ManagerRecovery({ manager, recoveryCredential }: ManagerRecoveryProps):
       {verifiedCode === null ? (
         <CredentialPad
           title="Enter the recovery code"
-          hint="Use the 12 digits that you wrote down, or ask another manager to reset your PIN."
+          hint={
+            isOnlyManager
+              ? 'Use the 12 digits that you wrote down.'
+              : 'Use the 12 digits that you wrote down, or ask another manager to reset your PIN.'
+          }
           credential={recoveryCredential}
           onSubmit={verifyCode}
         />

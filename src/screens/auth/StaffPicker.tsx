@@ -16,7 +16,7 @@ interface StaffPickerProps {
   onSelect: (staffId: string) => void;
 }
 
-/** Up to this many cards share the row. More than that are sorted by name and scroll sideways. */
+/** Up to this many cards share the row. More than that are sorted by name and scroll horizontally. */
 const MAX_FITTED_COUNT = 3;
 /** Leaves part of the next card visible on common phone widths, which shows that the row scrolls. */
 const SCROLLING_CARD_WIDTH = 100;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
@@ -42,6 +43,7 @@ function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
   const totals = report?.totals;
   const formatFigure = (amountMinor = 0): string =>
     totals ? formatMoney(amountMinor) : PENDING_FIGURE;
+  const grossSales = formatFigure(totals?.sales.amountMinor);
   const parameters = { shiftId: shift.id };
 
   return (
@@ -49,9 +51,15 @@ function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
       title="Your shift"
       trailingText={`${name} · since ${formatShiftTime(shift.openedAt, today)}`}
     >
-      <AmountText variant="headline" align="left">
-        {formatFigure(totals?.sales.amountMinor)}
-      </AmountText>
+      <View
+        accessible
+        role="group"
+        aria-label={`Gross sales, ${totals ? grossSales : 'not available yet'}`}
+      >
+        <AmountText variant="headline" align="left">
+          {grossSales}
+        </AmountText>
+      </View>
       <StatRow>
         <Stat label="Sales" value={totals ? formatInteger(totals.sales.count) : PENDING_FIGURE} />
         <Stat label="Card" value={formatFigure(totals?.paymentsByMethod.card?.amountMinor)} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 export interface AmountShortcut {
   label: string;
@@ -21,9 +22,14 @@ export function AmountShortcuts({
   onSelect,
 }: AmountShortcutsProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const selectedShortcut = shortcuts.find(({ amountMinor }) => amountMinor === valueMinor);
   return (
-    <View role="radiogroup" aria-label="Quick amounts" style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label="Quick amounts"
+      style={[styles.row, isNarrowWindow && styles.narrowRow]}
+    >
       {shortcuts.map((shortcut) => (
         <Pill
           key={shortcut.label}
@@ -40,5 +46,6 @@ export function AmountShortcuts({
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pill: { flexGrow: 1, minWidth: '20%' },
+  narrowRow: { gap: spacing.xs },
+  pill: { flexGrow: 1, minWidth: '18%' },
 }));

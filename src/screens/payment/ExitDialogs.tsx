@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
-import { sumBy } from '../../domain/arithmetic';
-import { getAppliedMinor } from '../../domain/payment';
-import { getPaidMinor, type Sale } from '../../domain/sale';
+import { getPaidMinorByMethod, type Sale } from '../../domain/sale';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useFormatMoney } from '../../state/useShop';
@@ -41,9 +39,8 @@ export function TakeCashDialog({ sale, isVisible, onClose }: ExitDialogProps): R
   const { unresolvedPayments } = useServices();
   const formatMoney = useFormatMoney();
   const replacement = useAction(() => unresolvedPayments.takeCashInstead());
-  const cashPayments = sale.payments.filter(({ method }) => method === 'cash');
-  const cashMinor = sumBy(cashPayments, getAppliedMinor);
-  const cardMinor = getPaidMinor(sale) - cashMinor;
+  const cashMinor = getPaidMinorByMethod(sale, 'cash');
+  const cardMinor = getPaidMinorByMethod(sale, 'card');
   const partPaymentSteps = [
     cashMinor > 0 && `Hand back the ${formatMoney(cashMinor)} already paid in cash.`,
     cardMinor > 0 && `A manager must refund the ${formatMoney(cardMinor)} already paid by card.`,

@@ -33,7 +33,7 @@ export function PaymentScreen(): ReactElement | null {
   const hasPayment = payment !== undefined;
   const isCashOnly = sale?.isCashOnly ?? false;
 
-  // "Serve next customer" empties the till, and "Take cash instead" puts a cash-only copy there.
+  // "Serve next customer" clears the cart, and "Take cash instead" sets a cash-only copy.
   useFocusEffect(
     useCallback(() => {
       if (hasPayment) return;

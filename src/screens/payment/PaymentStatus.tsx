@@ -26,8 +26,8 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
   const { icon, tone, motion, stepIndex } = STAGE_APPEARANCES[view.stage];
   const isPartPayment = payment.requestedMinor < sale.totalMinor;
   const isDeclined = view.stage === 'declined';
-  // A small phone has no room for both the progress bar and the actions after a decline.
-  const hasRoomForSteps = !(isShortWindow && isDeclined);
+  // A small phone is too short for both the progress bar and the actions after a decline.
+  const isProgressVisible = !(isShortWindow && isDeclined);
 
   return (
     <View style={!isShortWindow && styles.container}>
@@ -40,7 +40,7 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
         </AmountText>
       </View>
       <StatusHalo icon={icon} tone={tone} motion={motion} size={isShortWindow ? 150 : undefined} />
-      <View style={[styles.message, hasRoomForSteps && styles.steadyMessage]}>
+      <View style={[styles.message, isProgressVisible && styles.minHeightMessage]}>
         <AppText role="heading" aria-level={2} variant="figure" align="center">
           {view.title}
         </AppText>
@@ -48,7 +48,7 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
           {view.text}
         </AppText>
       </View>
-      {stepIndex !== undefined && hasRoomForSteps && (
+      {stepIndex !== undefined && isProgressVisible && (
         <StepProgress
           steps={[
             'Sending',
@@ -73,5 +73,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingBottom: spacing.sm,
   },
   // Fits two lines of text, so that the progress bar does not move between steps.
-  steadyMessage: { minHeight: 82 },
+  minHeightMessage: { minHeight: 82 },
 }));

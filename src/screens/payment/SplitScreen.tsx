@@ -1,36 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactElement } from 'react';
 
 import { AmountEntry } from '../../components/AmountEntry';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { HeaderAction } from '../../components/HeaderAction';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { hasErrorCode } from '../../domain/AppError';
 import { MAX_SALE_TOTAL_MINOR } from '../../domain/limits';
 import { getDueMinor, type Sale } from '../../domain/sale';
 import { calculateEqualShare } from '../../domain/tenderAmounts';
 import { formatCount } from '../../domain/text';
-import { findCartChargeRefusal } from '../../services/payments/TenderService';
-import { useServices } from '../../state/ServicesProvider';
-import { useAction } from '../../state/useAction';
-import { useCurrency, useFormatMoney, useShop } from '../../state/useShop';
-import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { useCurrency } from '../../state/useShop';
 import { PaymentRow } from '../shared/PaymentRow';
-import { TerminalSheet } from '../shared/TerminalSheet';
 import { useBackButton } from '../shared/useBackButton';
 import { AmountShortcuts } from './AmountShortcuts';
 import { LateApprovalNotice } from './LateApprovalNotice';
+import { SplitActions } from './SplitActions';
 import { SplitSummary } from './SplitSummary';
-import { TenderError } from './TenderError';
 import { useAmountInput } from './useAmountInput';
 import { usePayableSale } from './usePayableSale';
-import { useTillNavigation } from './useTillNavigation';
 
 const SHARES = [
   { label: 'All', shareCount: 1 },
@@ -106,63 +93,5 @@ function SplitForm({
         </Card>
       </Sheet>
     </Screen>
-  );
-}
-
-function SplitActions({
-  amountMinor,
-  dueMinor,
-}: {
-  amountMinor: number;
-  dueMinor: number;
-}): ReactElement {
-  const navigation = useNavigation();
-  const till = useTillNavigation();
-  const { tender } = useServices();
-  const formatMoney = useFormatMoney();
-  const chargeRefusal = useShop((state) => findCartChargeRefusal(state, amountMinor)?.message);
-  const charge = useAction(async (terminalId?: string) => {
-    await tender.chargeCard({ amountMinor, terminalId });
-    till.showScreen('Payment');
-  });
-  const isTerminalInUse = hasErrorCode(charge.error, 'terminal_in_use');
-  const isAmountValid = amountMinor > 0 && amountMinor <= dueMinor;
-  const disabledReason = isAmountValid
-    ? chargeRefusal
-    : `Enter an amount up to ${formatMoney(dueMinor)}`;
-
-  return (
-    <>
-      {!isTerminalInUse && <TenderError error={charge.error} />}
-      {disabledReason && (
-        <AppText variant="meta" tone="secondary" align="center">
-          {disabledReason}
-        </AppText>
-      )}
-      <ButtonRow layout="wideLast">
-        <Button
-          variant="secondary"
-          icon={Banknote}
-          label="Cash"
-          isDisabled={!isAmountValid || charge.isRunning}
-          onPress={() => navigation.navigate('Cash', { amountMinor })}
-        />
-        <Button
-          icon={CreditCard}
-          label={`Charge ${formatMoney(amountMinor)}`}
-          isDisabled={disabledReason !== undefined}
-          isLoading={charge.isRunning}
-          onPress={() => charge.run()}
-        />
-      </ButtonRow>
-      <TerminalSheet
-        isVisible={isTerminalInUse}
-        selectedTerminalId={null}
-        message={charge.errorMessage}
-        onSelect={charge.run}
-        onClose={charge.clearError}
-      />
-      <DoubleTapGuard />
-    </>
   );
 }

@@ -160,7 +160,7 @@ function getActions(stage: PaymentStage, input: PaymentViewInput): PaymentAction
       return { primary: relink, secondary: ['takeCashInstead'], exit: 'serveNextCustomer' };
     case 'unlinked':
       return { primary: relink, secondary: ['cash'], exit: 'backToSale' };
-    // This advances by itself. A late press on a button here would land on "New sale".
+    // This advances by itself. A late press on a button here would press "New sale".
     case 'approved':
       return { secondary: [] };
     case 'approved_after_cancel':

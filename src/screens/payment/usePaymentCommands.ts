@@ -85,7 +85,7 @@ export function usePaymentCommands(
     closeCheckout: isOpen ? cancellation.run : continuation.run,
     isChecking: lookup.isRunning,
     isBusy: actions.some(({ isRunning }) => isRunning),
-    // A command that an approval overtook is refused, which must not read as a failed payment.
+    // A command that arrives after an approval is refused, which must not read as a failed payment.
     error: payment.status === 'approved' ? null : commandError,
   };
 }

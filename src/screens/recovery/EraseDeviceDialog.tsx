@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { TextField } from '../../components/TextField';
-import { DELETE_CONFIRMATION_WORD } from '../../domain/businessForms';
 import { eraseUnreadableShop } from '../../services/auth/eraseUnreadableShop';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
+import { DeleteConfirmationField } from '../shared/DeleteConfirmationField';
 
 interface EraseDeviceDialogProps {
   onErased: () => void;
@@ -32,13 +31,7 @@ export function EraseDeviceDialog({ onErased, onCancel }: EraseDeviceDialogProps
       onConfirm={() => erase.run()}
       onCancel={onCancel}
     >
-      <TextField
-        label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <DeleteConfirmationField value={confirmationText} onChangeText={setConfirmationText} />
     </ConfirmDialog>
   );
 }

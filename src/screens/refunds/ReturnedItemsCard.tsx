@@ -38,7 +38,7 @@ export function ReturnedItemsCard({
                 itemName={name}
                 value={quantities[lineId] ?? 0}
                 max={qty}
-                hasBin={false}
+                isRemovable={false}
                 onChange={(returnedQty) => onChange({ ...quantities, [lineId]: returnedQty })}
               />
             }

@@ -10,7 +10,7 @@ import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export function CartBar({ errorMessage }: { errorMessage: string | null }): ReactElement {
   const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
-  // Above a small phone's keyboard, the buttons would leave no room for search results.
+  // Above a small phone's keyboard, the buttons would hide the search results.
   const areActionsHidden = isShortWindow && isKeyboardVisible;
   return (
     <>

@@ -31,7 +31,7 @@ export function CartContents({ sale, editor }: CartContentsProps): ReactElement 
   const lineCount = sale.lines.length;
   const previousLineCountRef = useRef(lineCount);
 
-  // Beside the grid, a line that is added to a long cart would otherwise be out of sight.
+  // Beside the grid, a line that is added to a long cart would otherwise be outside the viewport.
   useEffect(() => {
     if (lineCount > previousLineCountRef.current) listRef.current?.scrollToEnd();
     previousLineCountRef.current = lineCount;

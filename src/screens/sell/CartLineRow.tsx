@@ -7,8 +7,8 @@ import { Stepper } from '../../components/Stepper';
 import { Touchable } from '../../components/Touchable';
 import { calculateLineAmount } from '../../domain/pricing';
 import type { SaleLine } from '../../domain/sale';
-import { formatLineLabel } from '../../domain/saleLabels';
-import { useFormatMoney } from '../../state/useShop';
+import { formatLineDiscount, formatLineLabel } from '../../domain/saleLabels';
+import { useCurrency, useFormatMoney } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 
 interface CartLineRowProps {
@@ -28,13 +28,11 @@ export function CartLineRow({
   onQuantityChange,
 }: CartLineRowProps): ReactElement {
   const styles = useStyles();
+  const currency = useCurrency();
   const formatMoney = useFormatMoney();
   const amount = formatMoney(calculateLineAmount(line));
   const unitPrice = formatMoney(line.unitPriceMinor);
-  const discountSize =
-    line.discount?.kind === 'percent'
-      ? `${line.discount.percent}%`
-      : formatMoney(line.lineDiscountMinor);
+  const discountSize = formatLineDiscount(line, currency);
   const detail = line.discount ? (
     <>
       {unitPrice} ·{' '}

@@ -16,12 +16,12 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
   useCartRouting();
   const editor = useCartEditor();
   const sale = useOpenCart();
-  const isTillEmpty = useShop(({ cart }) => cart === null);
+  const isCartEmpty = useShop(({ cart }) => cart === null);
 
   useFocusEffect(
     useCallback(() => {
-      if (isTillEmpty) navigation.popTo('Sell');
-    }, [isTillEmpty, navigation]),
+      if (isCartEmpty) navigation.popTo('Sell');
+    }, [isCartEmpty, navigation]),
   );
 
   return (

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { SummaryRow } from '../../components/SummaryRow';
-import { getDueMinor, getPaidMinor, listTaxByRate, type Sale } from '../../domain/sale';
-import { formatDiscountLabel } from '../../domain/saleLabels';
+import { getDueMinor, getPaidMinor, type Sale } from '../../domain/sale';
 import { useFormatMoney } from '../../state/useShop';
+import { DiscountRow, TaxRows } from '../shared/SaleSummaryRows';
 
 export function CartTotals({ sale }: { sale: Sale }): ReactElement {
   const formatMoney = useFormatMoney();
@@ -14,22 +14,8 @@ export function CartTotals({ sale }: { sale: Sale }): ReactElement {
   return (
     <Card>
       <SummaryRow label="Subtotal" value={formatMoney(sale.subtotalMinor)} />
-      {sale.discount && (
-        <SummaryRow
-          label={formatDiscountLabel(sale.discount)}
-          value={formatMoney(-sale.discountMinor)}
-          tone="success"
-        />
-      )}
-      {listTaxByRate(sale)
-        .filter(({ taxRatePct }) => taxRatePct > 0)
-        .map(({ taxRatePct, taxMinor }) => (
-          <SummaryRow
-            key={taxRatePct}
-            label={`Includes ${taxRatePct}% tax`}
-            value={formatMoney(taxMinor)}
-          />
-        ))}
+      {sale.discount && <DiscountRow sale={sale} />}
+      <TaxRows sale={sale} />
       <Divider />
       <SummaryRow
         label="Total"

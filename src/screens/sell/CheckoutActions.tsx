@@ -13,9 +13,9 @@ import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useFormatMoney, useShop } from '../../state/useShop';
 import { DoubleTapGuard } from '../shared/DoubleTapGuard';
 import { TerminalSheet } from '../shared/TerminalSheet';
+import { useDefaultTerminal } from '../shared/useDefaultTerminal';
 import { ChargeRefusalRow } from './ChargeRefusalRow';
 import { useCheckout } from './useCheckout';
-import { useDefaultTerminal } from './useDefaultTerminal';
 import { useOpenCart } from './useOpenCart';
 import { useShiftGuard } from './useShiftGuard';
 

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { HeaderAction } from '../../components/HeaderAction';
-import { sumBy } from '../../domain/arithmetic';
-import { getAppliedMinor, type PaymentMethod } from '../../domain/payment';
-import { getItemCount, getPaidMinor, type Sale } from '../../domain/sale';
+import { getItemCount, getPaidMinor, getPaidMinorByMethod, type Sale } from '../../domain/sale';
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
@@ -20,16 +18,17 @@ export function ClearCartAction({ sale }: { sale: Sale }): ReactElement {
   const [openDialog, setOpenDialog] = useModalState<'confirmation'>();
   const cancelSale = useAction(() => cart.cancelSale());
   const isPartPaid = getPaidMinor(sale) > 0;
-  const isEasilyRedone =
+  const isSingleItemDraft =
     sale.status === 'draft' &&
     getItemCount(sale) === 1 &&
     !sale.discount &&
     !sale.lines[0]?.discount;
 
   function requestCancellation(): void {
-    if (isEasilyRedone) cancelSale.run();
+    if (isSingleItemDraft) cancelSale.run();
     // The cash goes back from the user's drawer.
-    else if (getPaidByMethod(sale, 'cash') > 0) runInShift(() => setOpenDialog('confirmation'));
+    else if (getPaidMinorByMethod(sale, 'cash') > 0)
+      runInShift(() => setOpenDialog('confirmation'));
     else setOpenDialog('confirmation');
   }
 
@@ -57,16 +56,9 @@ export function ClearCartAction({ sale }: { sale: Sale }): ReactElement {
   );
 }
 
-function getPaidByMethod(sale: Sale, method: PaymentMethod): number {
-  return sumBy(
-    sale.payments.filter((payment) => payment.method === method),
-    getAppliedMinor,
-  );
-}
-
 function describeCancellation(sale: Sale, formatMoney: (amountMinor: number) => string): string {
-  const cashMinor = getPaidByMethod(sale, 'cash');
-  const cardMinor = getPaidByMethod(sale, 'card');
+  const cashMinor = getPaidMinorByMethod(sale, 'cash');
+  const cardMinor = getPaidMinorByMethod(sale, 'card');
   if (cashMinor + cardMinor === 0)
     return `This removes ${formatCount(getItemCount(sale), 'item')} from the till. It can’t be undone.`;
   return [

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AmountEntry } from '../../components/AmountEntry';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { useServices } from '../../state/ServicesProvider';
-import { useBusiness, useIsManager, useShop } from '../../state/useShop';
+import { useBusiness } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
+import { CataloguePrompt } from './CataloguePrompt';
 import { ItemNameField } from './ItemNameField';
 import { TaxRatePills } from './TaxRatePills';
 import type { ApplyEdit } from './useCartEditor';
@@ -64,42 +60,6 @@ export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactEl
         </View>
       </AmountEntry>
     </ScrollView>
-  );
-}
-
-function CataloguePrompt(): ReactElement {
-  const navigation = useNavigation();
-  const isManager = useIsManager();
-  const hasInactiveProducts = useShop(({ products }) => products.length > 0);
-  const isShortWindow = useIsShortWindow();
-  const title = hasInactiveProducts ? 'Put a product on sale' : 'Add your first product';
-  const openCatalogue = (): void =>
-    navigation.navigate(hasInactiveProducts ? 'Catalogue' : 'ProductEditor');
-
-  if (!isManager)
-    return <Notice icon={PackagePlus} text="No products yet. A manager can add them." />;
-  if (isShortWindow) {
-    return (
-      <Button
-        label={title}
-        icon={PackagePlus}
-        variant="secondary"
-        isCompact
-        onPress={openCatalogue}
-      />
-    );
-  }
-  return (
-    <Card isDivided>
-      <ListRow
-        icon={PackagePlus}
-        title={title}
-        accessibilityLabel={title}
-        subtitle="Or type an amount to sell now."
-        hasChevron
-        onPress={openCatalogue}
-      />
-    </Card>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TextField } from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface ItemNameFieldProps {
   name: string;
@@ -9,11 +10,12 @@ interface ItemNameFieldProps {
 }
 
 export function ItemNameField({ name, onChange }: ItemNameFieldProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <TextField
       label="Name (optional)"
       isLabelHidden
-      placeholder="Name (optional)"
+      placeholder={isNarrowWindow ? 'Name' : 'Name (optional)'}
       value={name}
       onChangeText={onChange}
       maxLength={MAX_NAME_LENGTH}

@@ -11,7 +11,7 @@ import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
 import { Touchable } from '../../components/Touchable';
 import type { Product } from '../../domain/product';
-import { findProductBySku, prepareProductSearch, searchProducts } from '../../domain/productSearch';
+import { findProductBySku, isNameSearch, prepareProductSearch } from '../../domain/productSearch';
 import { useServices } from '../../state/ServicesProvider';
 import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
@@ -28,7 +28,7 @@ interface ProductBrowserProps {
   columnCount: number;
 }
 
-/** Below this width, in unscaled points, the search field needs the room of the button's label. */
+/** Below this width, in unscaled points, the search field needs the width of the button's label. */
 const LABELLED_BUTTON_MIN_WIDTH = 360;
 
 export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): ReactElement {
@@ -53,10 +53,7 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
     recordSubmission();
     const text = submittedText.trim();
     const product = findProductBySku(catalogue, text);
-    // Enter after part of a name keeps its results. A number is always taken as a scanned code.
-    const isNameSearch =
-      !product && !/^\d+$/.test(text) && searchProducts(catalogue, text).length > 0;
-    if (isNameSearch) return;
+    if (!product && isNameSearch(catalogue, text)) return;
 
     // The field is cleared after a failed scan too, or the next code would be appended to it.
     filter.setSearchText('');

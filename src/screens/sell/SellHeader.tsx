@@ -10,7 +10,6 @@ import { Pill } from '../../components/Pill';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Touchable } from '../../components/Touchable';
 import { findBlockingPayment } from '../../domain/sale';
-import type { Terminal } from '../../domain/terminal';
 import { formatCount } from '../../domain/text';
 import { findSignedInStaff } from '../../services/access';
 import { listOpenSales } from '../../services/sales/openSales';
@@ -18,16 +17,15 @@ import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
-import type { Tone } from '../../theme/theme';
-import { TERMINAL_BADGES } from '../shared/terminalBadge';
 import { TerminalSheet } from '../shared/TerminalSheet';
-import { useDefaultTerminal } from './useDefaultTerminal';
+import { useDefaultTerminal } from '../shared/useDefaultTerminal';
+import { TerminalPill } from './TerminalPill';
 import { useModalState } from './useModalState';
 
-/** What the menu button, the title and the gutters need of the header's width. */
+/** The combined width of the menu button, the title and the gutters. */
 const TITLE_AREA_WIDTH = 120;
 const ACTIONS_MAX_WIDTH = 300;
-const WORDED_COUNT_MIN_WIDTH = 390;
+const FULL_LABEL_MIN_WIDTH = 390;
 
 export function SellHeader(): ReactElement {
   const styles = useStyles();
@@ -79,7 +77,7 @@ export function SellHeader(): ReactElement {
 
 function OpenSalesPill(): ReactElement | null {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < WORDED_COUNT_MIN_WIDTH;
+  const isNarrow = useWindowDimensions().width < FULL_LABEL_MIN_WIDTH;
   const openSales = useShop(useShallow(listOpenSales));
   if (openSales.length === 0) return null;
 
@@ -94,44 +92,6 @@ function OpenSalesPill(): ReactElement | null {
       onPress={() => navigation.navigate('OpenSales')}
     />
   );
-}
-
-function TerminalPill({
-  terminal,
-  onPress,
-}: {
-  terminal: Terminal | undefined;
-  onPress: () => void;
-}): ReactElement {
-  const styles = useStyles();
-  const isOnline = useShop((state) => state.isOnline);
-  const isLinked = useShop(({ business }) => Boolean(business?.linkedAt));
-
-  function describeTerminal(): { label: string; accessibilityLabel: string; dotTone?: Tone } {
-    if (!terminal)
-      return { label: 'No terminal', accessibilityLabel: 'No terminal', dotTone: 'neutral' };
-    const prefix = `Terminal: ${terminal.name}`;
-    if (!isLinked)
-      return {
-        label: 'Not linked',
-        accessibilityLabel: `${prefix}, not linked`,
-        dotTone: 'warning',
-      };
-    if (!isOnline)
-      return {
-        label: 'Offline',
-        accessibilityLabel: `${prefix}, no connection`,
-        dotTone: 'warning',
-      };
-    const { label: status, tone } = TERMINAL_BADGES[terminal.status];
-    return {
-      label: terminal.status === 'paired' ? terminal.name : `${status} · ${terminal.name}`,
-      accessibilityLabel: `${prefix}, ${status.toLowerCase()}`,
-      dotTone: tone,
-    };
-  }
-
-  return <Pill {...describeTerminal()} onPress={onPress} style={styles.terminal} />;
 }
 
 function SwitchUserButton(): ReactElement {
@@ -151,7 +111,7 @@ function SwitchUserButton(): ReactElement {
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  terminal: { flexShrink: 1 },
+
   avatar: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -6,13 +6,13 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
 import { DELETE_CONFIRMATION_WORD, deleteConfirmationSchema } from '../../domain/businessForms';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
+import { DeleteConfirmationField } from '../shared/DeleteConfirmationField';
+import { UnresolvedWorkNotice } from '../shared/UnresolvedWorkNotice';
 import { useBackButton } from '../shared/useBackButton';
-import { UnresolvedWorkNotice } from '../terminals/UnresolvedWorkNotice';
 import { useBackupSummary } from './useBackupSummary';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): ReactElement {
@@ -57,13 +57,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         />
       </Card>
       {/* Last in the content, so that a small screen scrolls through each warning before this field. */}
-      <TextField
-        label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <DeleteConfirmationField value={confirmationText} onChangeText={setConfirmationText} />
     </Screen>
   );
 }

@@ -9,12 +9,13 @@ import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useForm } from '../../state/useForm';
 import { useShop } from '../../state/useShop';
+import { getRouteAfterManager } from './getRouteAfterManager';
 import { SetupFrame } from './SetupFrame';
 
 export function SetupManagerScreen({ navigation }: ScreenProps<'SetupManager'>): ReactElement {
   const { setup } = useServices();
   const manager = useShop(({ staff }) => staff[0]);
-  const needsRecoveryCode = useShop(({ business }) => business?.setupStep === 'recovery_code');
+  const nextRoute = useShop(({ business }) => getRouteAfterManager(business));
   const form = useForm(nameFormSchema, { name: manager?.name ?? '' });
 
   function choosePin(): void {
@@ -25,7 +26,7 @@ export function SetupManagerScreen({ navigation }: ScreenProps<'SetupManager'>):
   const rename = useAction(async () => {
     if (!form.validate()) return;
     await setup.renameManager(form.values.name);
-    navigation.navigate(needsRecoveryCode ? 'SetupRecoveryCode' : 'LinkAccount');
+    navigation.navigate(nextRoute);
   });
   const submit = manager ? () => rename.run() : choosePin;
 

@@ -15,7 +15,7 @@ interface PaymentRowProps {
   isAmountShown?: boolean;
 }
 
-/** Below this width the card's details need the room of the "Approved" badge. */
+/** Below this width the card's details need the width of the "Approved" badge. */
 const APPROVED_BADGE_MIN_WIDTH = 360;
 
 const CLOSE_REASON_LABELS: Record<NonNullable<Payment['closeReason']>, string> = {

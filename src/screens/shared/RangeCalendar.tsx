@@ -137,7 +137,7 @@ function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactElement | 
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   calendar: { paddingLeft: 0, paddingRight: 0 },
-  // The height of the longest month, so that the arrows stay under the thumb while paging.
+  // The height of the longest month, so that the arrows keep their position while paging.
   sixWeeks: { minHeight: 372 },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: spacing.xs },

@@ -4,19 +4,18 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { SummaryRow } from '../../components/SummaryRow';
 import { calculateLineAmount } from '../../domain/pricing';
-import { listTaxByRate, type Sale, type SaleLine } from '../../domain/sale';
-import { formatDiscountLabel, formatLineLabel } from '../../domain/saleLabels';
-import { useFormatMoney } from '../../state/useShop';
+import { type Sale, type SaleLine } from '../../domain/sale';
+import { formatLineDiscount, formatLineLabel } from '../../domain/saleLabels';
+import { useCurrency, useFormatMoney } from '../../state/useShop';
+import { DiscountRow, TaxRows } from './SaleSummaryRows';
 
 export function SaleLinesCard({ sale, title }: { sale: Sale; title?: string }): ReactElement {
+  const currency = useCurrency();
   const formatMoney = useFormatMoney();
 
   function describeLine(line: SaleLine): string {
-    const { discount, lineDiscountMinor } = line;
-    if (lineDiscountMinor === 0) return formatLineLabel(line);
-    const size =
-      discount?.kind === 'percent' ? `${discount.percent}%` : formatMoney(lineDiscountMinor);
-    return `${formatLineLabel(line)}, ${size} off`;
+    if (line.lineDiscountMinor === 0) return formatLineLabel(line);
+    return `${formatLineLabel(line)}, ${formatLineDiscount(line, currency)} off`;
   }
 
   return (
@@ -32,24 +31,11 @@ export function SaleLinesCard({ sale, title }: { sale: Sale; title?: string }): 
       {sale.discountMinor > 0 && (
         <>
           <SummaryRow label="Subtotal" value={formatMoney(sale.subtotalMinor)} />
-          <SummaryRow
-            label={formatDiscountLabel(sale.discount)}
-            value={formatMoney(-sale.discountMinor)}
-            tone="success"
-          />
+          <DiscountRow sale={sale} />
         </>
       )}
       <SummaryRow label="Total" value={formatMoney(sale.totalMinor)} emphasis="total" />
-      {listTaxByRate(sale)
-        .filter(({ taxRatePct }) => taxRatePct > 0)
-        .map(({ taxRatePct, taxMinor }) => (
-          <SummaryRow
-            key={taxRatePct}
-            label={`Includes ${taxRatePct}% tax`}
-            value={formatMoney(taxMinor)}
-            emphasis="small"
-          />
-        ))}
+      <TaxRows sale={sale} emphasis="small" />
     </Card>
   );
 }

@@ -18,8 +18,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useBusiness } from '../../state/useShop';
+import { UnresolvedWorkNotice } from '../shared/UnresolvedWorkNotice';
 import { useBackButton } from '../shared/useBackButton';
-import { UnresolvedWorkNotice } from './UnresolvedWorkNotice';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { linkedAt, locationId, accountName } = useBusiness();

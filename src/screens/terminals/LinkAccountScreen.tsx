@@ -71,14 +71,18 @@ function NotConfigured(): ReactElement {
 function LinkedAccount({ onContinue }: { onContinue: () => Promise<void> }): ReactElement {
   const { account } = useServices();
   const { accountName, locationName } = useBusiness();
-  const proceed = useAction(onContinue);
+  const continuation = useAction(onContinue);
   const unlink = useAction(() => account.unlinkAccount());
   return (
     <LinkFrame
-      errorMessage={proceed.errorMessage ?? unlink.errorMessage}
+      errorMessage={continuation.errorMessage ?? unlink.errorMessage}
       footer={
         <>
-          <Button label="Continue" isLoading={proceed.isRunning} onPress={() => proceed.run()} />
+          <Button
+            label="Continue"
+            isLoading={continuation.isRunning}
+            onPress={() => continuation.run()}
+          />
           <Button variant="text" label="Unlink this account" onPress={() => unlink.run()} />
         </>
       }

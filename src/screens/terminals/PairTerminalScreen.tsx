@@ -1,31 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import Link from 'lucide-react-native/icons/link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getErrorMessage } from '../../domain/AppError';
-import { nameFormSchema } from '../../domain/businessForms';
-import type { Terminal } from '../../domain/terminal';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PairingAttempt, PairingProgress } from '../../services/account/PairingService';
 import { useServices } from '../../state/ServicesProvider';
-import { useAction } from '../../state/useAction';
-import { useForm } from '../../state/useForm';
 import { useBusiness } from '../../state/useShop';
 import { useTicker } from '../../state/useTicker';
-import { SetupFrame } from '../setup/SetupFrame';
 import { useIsInSetup } from '../setup/useIsInSetup';
+import { PairedTerminalView } from './PairedTerminalView';
 import { PairingCodeCard } from './PairingCodeCard';
+import { PairingFrame } from './PairingFrame';
 import { PairingInstructions } from './PairingInstructions';
 import { StatusMessage } from './StatusMessage';
-import { useLeaveOptionalStep } from './useLeaveOptionalStep';
 
 export function PairTerminalScreen({
   navigation,
@@ -79,12 +73,6 @@ export function PairTerminalScreen({
   );
 }
 
-function PairingFrame(
-  props: Omit<ComponentProps<typeof SetupFrame>, 'step' | 'title'>,
-): ReactElement {
-  return <SetupFrame step="Terminal" title="Pair terminal" isSkippable {...props} />;
-}
-
 function PairingAttemptView({
   attempt,
   onNewCode,
@@ -118,41 +106,6 @@ function PairingAttemptView({
         />
       ) : null}
       {!isExpired && <PairingInstructions />}
-    </PairingFrame>
-  );
-}
-
-function PairedTerminalView({ terminal }: { terminal: Terminal }): ReactElement {
-  const { terminals } = useServices();
-  const leaveStep = useLeaveOptionalStep();
-  const form = useForm(nameFormSchema, { name: terminal.name });
-  const finish = useAction(async () => {
-    if (!form.validate()) return;
-    if (form.isDirty) await terminals.renameTerminal(terminal.id, form.values.name);
-    await leaveStep();
-  });
-
-  return (
-    <PairingFrame
-      isSkippable={false}
-      errorMessage={finish.errorMessage}
-      footer={<Button label="Done" isLoading={finish.isRunning} onPress={() => finish.run()} />}
-    >
-      <StatusMessage
-        icon={Check}
-        tone="success"
-        title="Terminal paired"
-        text="It’s ready to take cards."
-      />
-      <TextField
-        label="Terminal name"
-        hint="Name it after where it stands, such as Front counter."
-        value={form.values.name}
-        error={form.errors.name}
-        onChangeText={(text) => form.setValue('name', text)}
-        onSubmitEditing={() => finish.run()}
-        selectTextOnFocus
-      />
     </PairingFrame>
   );
 }

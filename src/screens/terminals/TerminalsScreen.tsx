@@ -14,19 +14,20 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { getErrorMessage } from '../../domain/AppError';
 import { formatRelativeDateTime } from '../../domain/dateLabels';
-import { findDefaultTerminal, listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { listPairedTerminals, type Terminal } from '../../domain/terminal';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useShop, useToday } from '../../state/useShop';
 import { TERMINAL_BADGES } from '../shared/terminalBadge';
 import { useBackButton } from '../shared/useBackButton';
+import { useDefaultTerminal } from '../shared/useDefaultTerminal';
 import { TerminalEditor } from './TerminalEditor';
 
 export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): ReactElement {
   const services = useServices();
-  const { linkedAt, defaultTerminalId } = useBusiness();
+  const { linkedAt } = useBusiness();
   const terminals = listPairedTerminals(useShop((state) => state.terminals));
-  const defaultTerminal = findDefaultTerminal(terminals, defaultTerminalId);
+  const defaultTerminal = useDefaultTerminal();
   const [editedTerminal, setEditedTerminal] = useState<Terminal | null>(null);
   const hasTerminals = terminals.length > 0;
   const canRefresh = hasTerminals && linkedAt !== null;
@@ -81,7 +82,7 @@ export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): React
               <TerminalRow
                 key={terminal.id}
                 terminal={terminal}
-                isDefault={terminal === defaultTerminal}
+                isDefault={terminal.id === defaultTerminal?.id}
                 onPress={() => setEditedTerminal(terminal)}
               />
             ))}

@@ -12,7 +12,7 @@ import { createStyles } from '../../theme/createStyles';
 const TITLE = 'Updating your sales history';
 
 /** Covers `children` while derived data is rebuilt. They stay mounted, so the user keeps their route. */
-export function RebuildCover({ children }: { children: ReactNode }): ReactElement {
+export function RebuildOverlay({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const progress = useShop(({ rebuildProgress }) => rebuildProgress);
   const isRebuilding = progress !== null;
@@ -24,7 +24,7 @@ export function RebuildCover({ children }: { children: ReactNode }): ReactElemen
         {children}
       </View>
       {isRebuilding && (
-        <View style={styles.cover}>
+        <View style={styles.overlay}>
           <Screen>
             <View style={styles.message}>
               <Logo size={64} />
@@ -46,7 +46,7 @@ export function RebuildCover({ children }: { children: ReactNode }): ReactElemen
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1, backgroundColor: colors.background },
-  cover: { position: 'absolute', inset: 0 },
+  overlay: { position: 'absolute', inset: 0 },
   message: {
     flexGrow: 1,
     width: '100%',

@@ -1,0 +1,10 @@
+import { type ComponentProps, type ReactElement } from 'react';
+
+import type { Terminal } from '../../domain/terminal';
+import { SetupFrame } from '../setup/SetupFrame';
+
+export function PairingFrame(
+  props: Omit<ComponentProps<typeof SetupFrame>, 'step' | 'title'>,
+): ReactElement {
+  return <SetupFrame step="Terminal" title="Pair terminal" isSkippable {...props} />;
+}
