@@ -58,7 +58,7 @@ export class Database {
         return await query(this.jsonStore);
       } catch (error) {
         if (!(error instanceof CorruptDerivedDataError)) throw error;
-        await this.rebuildDerivedData();
+        await this.rebuildDerivedData(error.keys);
         return query(this.jsonStore);
       }
     });
@@ -152,14 +152,16 @@ export class Database {
       .filter(([, sale]) => sale === null)
       .map(([saleId]) => getSaleKey(saleId));
     // The commit already replaced each value with null, so a failed removal is harmless.
-    if (keys.length > 0) await this.jsonStore.removeKeys(keys).catch(() => undefined);
+    await this.jsonStore.removeKeys(keys).catch(() => undefined);
   }
 
-  private async rebuildDerivedData(): Promise<void> {
+  private async rebuildDerivedData(corruptKeys: readonly string[] = []): Promise<void> {
     const { nextSaleId } = this.store.getState().manifest;
     const builder = new DerivedDataBuilder(this.jsonStore, { hasOutdatedData: true });
     try {
       await this.updateManifest({ derivedDataVersion: null });
+      // The rebuild does not overwrite a value that only unreadable sales contributed to.
+      await this.jsonStore.removeKeys(corruptKeys);
       for (let firstId = 1; firstId < nextSaleId; firstId += SALES_PER_BATCH) {
         this.store.setState({ rebuildProgress: firstId / nextSaleId });
         const saleIds = createRange(firstId, firstId + SALES_PER_BATCH).map(String);

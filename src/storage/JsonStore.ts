@@ -2,10 +2,15 @@ import type { z } from 'zod';
 
 import { AppError } from '../domain/AppError';
 import { splitIntoChunks } from '../domain/collections';
+import { parseJson } from '../domain/json';
 import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from '../platform/interfaces';
 
 /** Derived data that is not valid JSON. `Database` responds by rebuilding it. */
-export class CorruptDerivedDataError extends Error {}
+export class CorruptDerivedDataError extends Error {
+  constructor(readonly keys: string[]) {
+    super(`The derived values under these keys are not valid JSON: ${keys.join(', ')}`);
+  }
+}
 
 export type RecordEntries = Map<string, unknown>;
 
@@ -53,7 +58,10 @@ export class JsonStore {
   /** Derived data is not validated: it is read in bulk, and it can be rebuilt. */
   async readDerived<Value>(keys: readonly string[]): Promise<(Value | null)[]> {
     const texts = await this.readTexts(keys);
-    return texts.map((text) => (text === null ? null : (parseDerivedText(text) as Value)));
+    const values = texts.map((text) => (text === null ? null : parseJson(text)));
+    const corruptKeys = keys.filter((_, index) => values[index] === undefined);
+    if (corruptKeys.length > 0) throw new CorruptDerivedDataError(corruptKeys);
+    return values as (Value | null)[];
   }
 
   /** Writes all entries or none. */
@@ -69,20 +77,13 @@ export class JsonStore {
       await this.writeAtomically(batch);
   }
 
-  async removeKeys(keys: string[]): Promise<void> {
-    await this.keyValueStore.removeMany(keys).catch(throwWriteFailure);
+  async removeKeys(keys: readonly string[]): Promise<void> {
+    for (const batch of splitIntoChunks(keys, MAX_BATCH_KEY_COUNT))
+      await this.keyValueStore.removeMany(batch).catch(throwWriteFailure);
   }
 
   async clear(): Promise<void> {
     await this.keyValueStore.clear().catch(throwWriteFailure);
-  }
-}
-
-function parseDerivedText(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new CorruptDerivedDataError('Derived data is not valid JSON.', { cause });
   }
 }
 

@@ -131,6 +131,19 @@ describe('derived data', () => {
 
     expect(readDerivedData()['derived/month/2027-01'].sales.count).toBe(saleCount + 1);
   });
+
+  test('truncated values whose only sale is unreadable do not stop the next sale', async () => {
+    shop = await createTestShop({ saleCount: 0 });
+    await shop.sellByCash(500);
+    ['sale/1', 'derived/day/2027-01-15', 'derived/month/2027-01'].forEach(truncateValue);
+
+    await shop.sellByCash(300);
+
+    expect(readDerivedData()['derived/month/2027-01'].sales).toEqual({
+      count: 1,
+      amountMinor: 300,
+    });
+  });
 });
 
 describe('an unreadable record', () => {
