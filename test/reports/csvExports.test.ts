@@ -171,6 +171,16 @@ describe('a long export', () => {
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
+  test('holds the wake lock only while the file is written', async () => {
+    const shop = await createTestShop();
+    await shop.sellByCash(500);
+    const heldCounts: number[] = [];
+    const onProgress = () => heldCounts.push(shop.platform.wakeLock.heldCount);
+
+    await shop.services.reportExports.shareCsv('payments', TODAY, { onProgress });
+    expect([...heldCounts, shop.platform.wakeLock.heldCount]).toEqual([1, 0]);
+  });
+
   test('reads a busy day in small batches', async () => {
     const shop = await createTestShop({ saleCount: 400, salesPerDay: 300 });
     const getMany = jest.spyOn(shop.platform.keyValueStore, 'getMany');

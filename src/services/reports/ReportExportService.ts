@@ -23,7 +23,7 @@ import { readDayRecords, readRangeTotals } from '../../storage/reportQueries';
 import { requireBusiness } from '../../storage/ShopState';
 import { requireManager } from '../access';
 import type { DocumentService } from '../DocumentService';
-import { assertNotAborted, type LongTaskOptions } from '../longTask';
+import { assertNotAborted, runLongTask, type LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 
 export type ReportCsvKind = 'payments' | 'refunds' | 'tax';
@@ -32,8 +32,10 @@ export type ExportResult =
   /** Each unreadable sale is also marked by a row in the file. */
   { status: 'shared'; unreadableSaleCount: number } | { status: 'cancelled' };
 
-interface ExportJob extends LongTaskOptions {
+interface ExportJob {
   range: DayRange;
+  signal: AbortSignal | undefined;
+  reportProgress(fraction: number): void;
   appendRows(rows: string[][]): Promise<void>;
   unreadableSaleIds: Set<string>;
 }
@@ -67,14 +69,21 @@ export class ReportExportService {
         kind: 'csv',
         title: `${REPORT_CSV_TITLES[kind]}, ${formatDayRange(range)}`,
         fileName: `${kind}-${firstDay === lastDay ? firstDay : `${firstDay}-to-${lastDay}`}.csv`,
-        write: async (appendText) => {
-          const appendRows = (rows: string[][]): Promise<void> => appendText(formatCsvRows(rows));
-          const job = { ...options, range, appendRows, unreadableSaleIds };
-          await appendText(BYTE_ORDER_MARK);
-          if (kind === 'tax') await this.writeTaxRows(job);
-          else await this.writeLedgerRows(kind === 'payments' ? PAYMENTS_CSV : REFUNDS_CSV, job);
-          this.assertCanContinue(options);
-        },
+        write: (appendText) =>
+          runLongTask(this.context, options, async (reportProgress) => {
+            const appendRows = (rows: string[][]): Promise<void> => appendText(formatCsvRows(rows));
+            const job = {
+              range,
+              signal: options.signal,
+              reportProgress,
+              appendRows,
+              unreadableSaleIds,
+            };
+            await appendText(BYTE_ORDER_MARK);
+            if (kind === 'tax') await this.writeTaxRows(job);
+            else await this.writeLedgerRows(kind === 'payments' ? PAYMENTS_CSV : REFUNDS_CSV, job);
+            this.assertCanContinue(job);
+          }),
       });
     } catch (error) {
       if (options.signal?.aborted) return { status: 'cancelled' };
@@ -102,7 +111,7 @@ export class ReportExportService {
           this.assertCanContinue(job);
           await this.writeBatch(csv, day, batch, job);
         }
-        job.onProgress?.(countDays({ ...range, lastDay: day }) / countDays(range));
+        job.reportProgress(countDays({ ...range, lastDay: day }) / countDays(range));
       }
     }
   }
@@ -130,7 +139,7 @@ export class ReportExportService {
   }
 
   /** The app can lock during a long export, and the share sheet must not open over the PIN pad. */
-  private assertCanContinue({ signal }: LongTaskOptions): void {
+  private assertCanContinue({ signal }: ExportJob): void {
     requireManager(this.context.store.getState());
     assertNotAborted(signal);
   }
