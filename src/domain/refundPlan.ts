@@ -66,7 +66,7 @@ export function getExternalRefundMinor(
   return Math.max(0, reportedMinor - recordedMinor - settledMinor);
 }
 
-export function getPaymentRefundableMinor(
+function getPaymentRefundableMinor(
   sale: Sale,
   payment: Payment,
   externalRefunds: ExternalRefunds = {},
@@ -76,6 +76,11 @@ export function getPaymentRefundableMinor(
     listEffectiveRefunds(sale, 'sale').filter(({ paymentId }) => paymentId === payment.id),
   );
   return Math.max(0, getAppliedMinor(payment) - refundedMinor - (externalRefunds[payment.id] ?? 0));
+}
+
+export function listRefundableMethods(sale: Sale): PaymentMethod[] {
+  const payments = sale.payments.filter((payment) => getPaymentRefundableMinor(sale, payment) > 0);
+  return [...new Set(payments.map(({ method }) => method))];
 }
 
 export function getRefundableMinor(sale: Sale, externalRefunds: ExternalRefunds = {}): number {

@@ -63,7 +63,7 @@ export function ImportReviewStep({ review, flow, status }: ImportReviewStepProps
 
   return (
     <Screen
-      title="Review import"
+      title="Review"
       leading={backButton}
       actions={changeFileAction}
       isScrollable={false}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getPaymentRefundableMinor } from '../../domain/refundPlan';
+import { listRefundableMethods } from '../../domain/refundPlan';
 import type { Sale } from '../../domain/sale';
 import { DrawerField } from './DrawerField';
 import { PlanRows } from './PlanRows';
@@ -16,17 +16,12 @@ const METHOD_ORDER_OPTIONS = [
 /** Where the money goes, with the choices that a split sale or a cash refund needs. */
 export function RefundDestination({ sale, form }: { sale: Sale; form: RefundForm }): ReactElement {
   const { values, setValues, plan } = form;
-  const refundableMethods = new Set(
-    sale.payments
-      .filter((payment) => getPaymentRefundableMinor(sale, payment) > 0)
-      .map(({ method }) => method),
-  );
   return (
     <>
       {plan.length > 0 && (
         <Card title="Goes back to">
           <PlanRows plan={plan} />
-          {refundableMethods.size > 1 && values.mode !== 'full' && (
+          {listRefundableMethods(sale).length > 1 && values.mode !== 'full' && (
             <SegmentedControl
               label="Refund order"
               options={METHOD_ORDER_OPTIONS}

@@ -25,7 +25,7 @@ const DIRECTION_OPTIONS = [
   { value: 'out', label: 'Pay out' },
   { value: 'in', label: 'Pay in' },
 ] as const;
-const REASON_EXAMPLES = { out: 'Milk, window cleaner, bank…', in: 'Extra change…' };
+const REASON_EXAMPLES = { out: 'Milk, bank deposit…', in: 'Extra change…' };
 
 type FormValues = Omit<CashMovementInput, 'amountMinor'> & { amountMinor: number | null };
 const INITIAL_VALUES: FormValues = { direction: 'out', amountMinor: null, reason: '' };
@@ -110,7 +110,7 @@ function CashMovementForm({
       <MoneyField
         isLarge
         label="Amount"
-        hint={`The drawer should hold ${formatMoney(report.drawer.expectedMinor)} now.`}
+        hint={`The drawer should hold ${formatMoney(report.drawer.expectedMinor)}.`}
         error={form.errors.amountMinor}
         currency={report.business.currency}
         valueMinor={amountMinor}

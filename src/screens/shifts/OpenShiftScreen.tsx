@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useCurrency, useIsManager, useShop, useToday } from '../../state/useShop';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { useIsVeryShortWindow } from '../../theme/useIsShortWindow';
 import { useBackButton } from '../shared/useBackButton';
 import { formatShiftTime } from './shiftLabels';
@@ -25,6 +26,7 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
   const { session, shifts } = useServices();
   const currency = useCurrency();
   const isManager = useIsManager();
+  const isNarrowWindow = useIsNarrowWindow();
   const backButton = useBackButton();
   const staffId = useShop((state) => state.session?.staffId ?? '');
   const openShifts = useShop((state) => state.openShifts);
@@ -52,7 +54,11 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
           {startShift.errorMessage && <Notice tone="danger" text={startShift.errorMessage} />}
           <ButtonRow layout="wideLast">
             {isManager && isFirstRoute && (
-              <Button variant="secondary" label="Skip for now" onPress={leaveScreen} />
+              <Button
+                variant="secondary"
+                label={isNarrowWindow ? 'Skip' : 'Skip for now'}
+                onPress={leaveScreen}
+              />
             )}
             <Button
               label="Open shift"
