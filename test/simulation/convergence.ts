@@ -67,7 +67,7 @@ export async function finishDay(world: World, staff: StaffActions) {
   }
 }
 
-/** The only such work is what the provider never answers: a stuck cancel or a refused resend. */
+/** The only such work is what the provider never answers: an unconfirmed cancel or a refused resend. */
 async function abandonUnresolvedWork(world: World, staff: StaffActions) {
   const hasBlockingPayment = () => staff.state.activeSales.some(findBlockingPayment);
   const hasBlockingRefund = () =>

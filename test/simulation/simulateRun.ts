@@ -2,13 +2,20 @@ import { finishDay, readReports, runToCompletion, waitForConvergence } from './c
 import { stopFaults } from './environmentFaults';
 import { checkCharges } from './oracle/checkCharges';
 import {
+  checkApprovalHistory,
   checkReceiptNumbers,
   checkRecords,
   checkRefundLimits,
   checkResolution,
 } from './oracle/checkRecords';
 import { checkTotals } from './oracle/checkTotals';
-import { parseSales, type Snapshot, type Violation } from './oracle/evidence';
+import {
+  parseSales,
+  type Evidence,
+  type ObservedReport,
+  type Snapshot,
+  type Violation,
+} from './oracle/evidence';
 import { installProviderScripts } from './providerScripts';
 import { SimulatedDevice } from './SimulatedDevice';
 import { playTradingDay } from './tradingDay';
@@ -16,6 +23,7 @@ import { World, type Counts } from './World';
 
 export interface RunResult {
   violations: Violation[];
+  evidence: Evidence;
   eventLog: string[];
   faultCounts: Counts;
   actionCounts: Counts;
@@ -38,13 +46,14 @@ export async function simulateRun(seed: number): Promise<RunResult> {
   const actionCounts = await playTradingDay(world, device);
   stopFaults(world, device);
   let outcomeCounts: Counts = {};
+  let reports: ObservedReport[] = [];
   try {
     const staff = await waitForConvergence(world, device);
     const convergedSnapshot = takeSnapshot();
     world.addViolations(6, checkResolution(convergedSnapshot));
     outcomeCounts = countOutcomes(world, convergedSnapshot);
     await finishDay(world, staff);
-    const reports = await readReports(staff, device.storage.keyValueStore.values.values());
+    reports = await readReports(staff, device.storage.keyValueStore.values.values());
     world.addViolations(5, checkTotals(takeSnapshot(), observations, reports));
   } catch (error) {
     world.addViolations(6, [`The day cannot be finished: ${String(error)}`]);
@@ -53,10 +62,12 @@ export async function simulateRun(seed: number): Promise<RunResult> {
   const snapshot = takeSnapshot();
   world.addViolations(1, checkCharges(snapshot, observations));
   world.addViolations(2, checkRecords(snapshot));
+  world.addViolations(2, checkApprovalHistory(snapshot, observations));
   world.addViolations(3, checkRefundLimits(snapshot));
   world.addViolations(4, checkReceiptNumbers(snapshot));
   violations.sort((a, b) => a.propertyNo - b.propertyNo);
-  return { violations, eventLog, faultCounts, actionCounts, outcomeCounts };
+  const evidence = { snapshot, observations, reports };
+  return { violations, evidence, eventLog, faultCounts, actionCounts, outcomeCounts };
 }
 
 function countOutcomes({ observations, mock }: World, snapshot: Snapshot): Counts {

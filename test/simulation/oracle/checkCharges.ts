@@ -1,22 +1,17 @@
 import type { Payment } from '../../../src/domain/payment';
-import type { Sale } from '../../../src/domain/sale';
 import { SEARCH_DELAY_MS } from '../../square/mock/MockCheckouts';
 import {
   findCheckout,
   listCharges,
-  parseRecords,
+  listSaleHistories,
   sumNumbers,
   type Observations,
+  type SaleVersion,
   type Snapshot,
 } from './evidence';
 
 const MIN_EMPTY_SEARCH_COUNT = 3;
 const MIN_EMPTY_SEARCH_SPAN_MS = 1.5 * SEARCH_DELAY_MS;
-
-interface SaleVersion {
-  atMs: number;
-  sale: Sale;
-}
 
 /** Property 1: no sale is charged twice. */
 export function* checkCharges(snapshot: Snapshot, observations: Observations) {
@@ -37,16 +32,6 @@ export function* checkCharges(snapshot: Snapshot, observations: Observations) {
     }
   }
   yield* checkCreateRequests(snapshot, observations);
-}
-
-function listSaleHistories({ writes }: Observations) {
-  const versionsBySaleId = new Map<string, SaleVersion[]>();
-  for (const { atMs, entries } of writes) {
-    for (const sale of parseRecords<Sale>(Object.entries(entries), 'sale/')) {
-      versionsBySaleId.set(sale.id, [...(versionsBySaleId.get(sale.id) ?? []), { atMs, sale }]);
-    }
-  }
-  return versionsBySaleId.values();
 }
 
 function* checkPayment(

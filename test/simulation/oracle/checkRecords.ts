@@ -1,5 +1,13 @@
 import type { Business } from '../../../src/domain/business';
-import { findCheckout, listCharges, parseSales, sumNumbers, type Snapshot } from './evidence';
+import {
+  findCheckout,
+  listCharges,
+  listSaleHistories,
+  parseSales,
+  sumNumbers,
+  type Observations,
+  type Snapshot,
+} from './evidence';
 
 const REFUND_STATUSES = {
   PENDING: 'pending',
@@ -46,6 +54,28 @@ export function* checkRecords(snapshot: Snapshot) {
       : refund.status !== 'completed';
     if (!isMatch)
       yield `Refund ${refund.id} is ${refund.status}, and the provider has ${JSON.stringify(record)}.`;
+  }
+}
+
+/** Property 2 at each write: no approval precedes its capture, and none is lost or changed later. */
+export function* checkApprovalHistory(snapshot: Snapshot, observations: Observations) {
+  for (const versions of listSaleHistories(observations)) {
+    const approvedAmounts = new Map<string, number>();
+    for (const { atMs, sale } of versions) {
+      const approvals = sale.payments.filter(({ status }) => status === 'approved');
+      for (const [paymentId, approvedMinor] of approvedAmounts) {
+        if (approvals.find(({ id }) => id === paymentId)?.amountMinor !== approvedMinor)
+          yield `Payment ${paymentId} was approved for ${approvedMinor}, and a later write changed that.`;
+      }
+      for (const payment of approvals.filter(({ id }) => !approvedAmounts.has(id))) {
+        approvedAmounts.set(payment.id, payment.amountMinor);
+        const isCaptured = listCharges(snapshot, payment).some(
+          ({ updated_at }) => Date.parse(updated_at) <= atMs,
+        );
+        if (payment.method === 'card' && !isCaptured)
+          yield `Payment ${payment.id} was stored as approved before the provider captured it.`;
+      }
+    }
   }
 }
 

@@ -25,6 +25,7 @@ export function* checkTotals(
   observations: Observations,
   reports: ObservedReport[],
 ) {
+  yield* checkPostings(snapshot);
   const entries = listEntries(snapshot);
   for (const { firstDay, lastDay, totals } of reports) {
     const periodEntries = entries.filter(
@@ -61,10 +62,27 @@ export function* checkTotals(
   }
 }
 
+/** A record without its posting would be missing from the app's totals and the oracle's alike. */
+function* checkPostings(snapshot: Snapshot) {
+  for (const { id, paidAt, closure, payments, refunds } of parseSales(snapshot)) {
+    if (paidAt !== null && closure?.at !== paidAt)
+      yield `Sale ${id} has paidAt ${paidAt} and closure ${JSON.stringify(closure)}.`;
+    for (const { id, status, posting } of payments) {
+      if ((status === 'approved') !== (posting !== null))
+        yield `Payment ${id} is ${status} with posting ${JSON.stringify(posting)}.`;
+    }
+    for (const { id, status, failure } of refunds) {
+      if ((status === 'failed') !== (failure !== null))
+        yield `Refund ${id} is ${status} with failure ${JSON.stringify(failure)}.`;
+    }
+  }
+}
+
 function extractFigures(totals: Totals) {
   return {
     saleCount: totals.sales.count,
     grossMinor: totals.sales.amountMinor,
+    taxMinor: sumNumbers(Object.values(totals.taxByRate).map(({ taxMinor }) => taxMinor)),
     saleRefundMinor: totals.refunds.amountMinor,
     repaymentMinor: totals.repayments.amountMinor,
     overpaidMinor: totals.overpayments.amountMinor,
@@ -87,7 +105,7 @@ function* compareFigures(subject: string, totals: Totals, entries: Entry[]) {
   }
 }
 
-/** Card amounts come from the provider's records, and gross from the lines. */
+/** Card amounts come from the provider's records, and gross and tax from the undiscounted lines. */
 function listEntries(snapshot: Snapshot) {
   const entries: Entry[] = [];
   for (const sale of parseSales(snapshot)) {
@@ -95,7 +113,12 @@ function listEntries(snapshot: Snapshot) {
       const grossMinor = sumNumbers(
         sale.lines.map(({ unitPriceMinor, qty }) => unitPriceMinor * qty),
       );
-      entries.push({ ...sale.closure, figures: { saleCount: 1, grossMinor } });
+      const taxMinor = sumNumbers(
+        sale.lines.map(({ unitPriceMinor, qty, taxRatePct }) =>
+          Math.round((unitPriceMinor * qty * taxRatePct) / (100 + taxRatePct)),
+        ),
+      );
+      entries.push({ ...sale.closure, figures: { saleCount: 1, grossMinor, taxMinor } });
     }
     for (const payment of sale.payments) {
       const { posting, method, amountMinor, overpaidMinor } = payment;

@@ -39,10 +39,21 @@ export interface Snapshot {
   provider: { checkouts: CheckoutRecord[]; payments: PaymentRecord[]; refunds: RefundRecord[] };
 }
 
+export interface SaleVersion {
+  atMs: number;
+  sale: Sale;
+}
+
 export interface ObservedReport {
   firstDay: string;
   lastDay: string;
   totals: Totals;
+}
+
+export interface Evidence {
+  snapshot: Snapshot;
+  observations: Observations;
+  reports: ObservedReport[];
 }
 
 export interface Violation {
@@ -59,6 +70,17 @@ export function parseRecords<Value>(entries: Iterable<[string, string]>, keyPref
 
 export function parseSales({ storedValues }: Snapshot) {
   return parseRecords<Sale>(storedValues, 'sale/');
+}
+
+/** Each sale as it was after every write, oldest first. */
+export function listSaleHistories({ writes }: Observations) {
+  const versionsBySaleId = new Map<string, SaleVersion[]>();
+  for (const { atMs, entries } of writes) {
+    for (const sale of parseRecords<Sale>(Object.entries(entries), 'sale/')) {
+      versionsBySaleId.set(sale.id, [...(versionsBySaleId.get(sale.id) ?? []), { atMs, sale }]);
+    }
+  }
+  return versionsBySaleId.values();
 }
 
 /** The provider's captured payments for one of the app's payments. */
