@@ -37,6 +37,13 @@ test('history, filters and search', async ({
 
   await clickButton(page, 'Date');
   await captureScreen('history-dates');
+  await page.getByLabel('Tuesday 12 January 2027').click();
+  await clickButton(page, 'Previous month');
+  await page.getByLabel('Monday 28 December 2026').click();
+  await captureScreen('history-dates-across-months');
+  await clickButton(page, 'Apply');
+  await expect(page.getByRole('heading', { name: /12 Jan/ })).toBeVisible();
+  await clickButton(page, /^Date: 28 Dec/);
   await page.getByRole('radio', { name: 'Last 7 days' }).click();
   await chooseFilter(page, 'Status', 'Refunded');
   await captureScreen('history-filtered');

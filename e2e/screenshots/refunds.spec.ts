@@ -132,6 +132,43 @@ test('items that need attention', async ({
   await captureScreen('attention-empty');
 });
 
+test('an abandoned refund', async ({ page, openApp, captureScreen, captureScreenVariants }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await clickButton(page, /Toastie/);
+  await chargeCard(page, { kind: 'approve' });
+  await clickButton(page, 'New sale');
+  await openFirstReceipt(page);
+  await clickButton(page, 'Refund');
+  await chooseOption(page, 'Faulty');
+  await clickButton(page, /^Refund €/);
+  await confirmRefund(page, 'stay_pending');
+  await expectHeading(page, 'Refund pending');
+
+  await page.evaluate((durationMs) => tillwayDev.advanceClock(durationMs), 16 * MINUTE_MS);
+  await signIn(page);
+  await clickButton(page, 'Menu');
+  await clickButton(page, /refund is pending/);
+  await captureScreen('attention-refund-pending');
+  await clickButton(page, 'Abandon');
+  await page.getByLabel('Reason').fill('No answer from Square');
+  await clickButton(page, 'Abandon refund');
+  await expect(page.getByText('Refund abandoned')).toBeVisible();
+  await captureScreenVariants('attention-refund-abandoned');
+  await clickButton(page, 'Mark as settled');
+  await page.getByLabel('How was it settled?').fill('Refunded in the Square Dashboard');
+  await captureScreen('attention-refund-settle');
+  await clickButton(page, 'Confirm settled');
+  await expect(page.getByText('All settled')).toBeVisible();
+
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Sales history/);
+  await clickButton(page, /#1 ·/);
+  await clickButton(page, /Settled/);
+  await expectHeading(page, 'Refund settled');
+  await captureScreen('refund-settled');
+});
+
 test('a large amount and a long name on a small phone', async ({
   page,
   openApp,

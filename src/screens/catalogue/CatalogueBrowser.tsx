@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
@@ -9,6 +8,7 @@ import { PillRow } from '../../components/PillRow';
 import { SearchField } from '../../components/SearchField';
 import type { Product } from '../../domain/product';
 import { prepareProductSearch, searchProducts } from '../../domain/productSearch';
+import { useDebouncedSearch } from '../shared/useDebouncedSearch';
 import { CatalogueList } from './CatalogueList';
 import { createListItems } from './catalogueListItems';
 import { useSortedCategories } from './useSortedCategories';
@@ -18,10 +18,9 @@ const SEARCH_DEBOUNCE_MS = 150;
 export function CatalogueBrowser({ products }: { products: Product[] }): ReactElement {
   const categories = useSortedCategories();
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  const query = searchText === '' ? '' : debouncedText.trim();
+  const query = useDebouncedSearch(searchText, SEARCH_DEBOUNCE_MS).trim();
   // A search covers every category.
   const category = query === '' ? categories.find(({ id }) => id === selectedId) : undefined;
   const items = useMemo(() => {
@@ -64,7 +63,6 @@ export function CatalogueBrowser({ products }: { products: Product[] }): ReactEl
       ) : (
         <EmptyState
           icon={category ? Tags : SearchX}
-          tone="neutral"
           title={category ? `Nothing in ${category.name}` : 'No matching products'}
           text={
             category ? 'No product has this category yet.' : 'Check the spelling, or try the SKU.'

@@ -3,7 +3,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -19,6 +18,7 @@ import {
 } from '../../domain/historyFilter';
 import { createStyles } from '../../theme/createStyles';
 import { useBackButton } from '../shared/useBackButton';
+import { useDebouncedSearch } from '../shared/useDebouncedSearch';
 import { HistoryFilterBar } from './HistoryFilterBar';
 import { HistoryItem } from './HistoryItem';
 import { useHistoryList } from './useHistoryList';
@@ -29,8 +29,7 @@ export function HistoryScreen(): ReactElement {
   const styles = useStyles();
   const [pillFilter, setPillFilter] = useState(EMPTY_HISTORY_FILTER);
   const [typedText, setTypedText] = useState('');
-  const [debouncedText] = useDebounce(typedText, SEARCH_DEBOUNCE_MS);
-  const searchText = typedText === '' ? '' : debouncedText;
+  const searchText = useDebouncedSearch(typedText, SEARCH_DEBOUNCE_MS);
   const filter = useMemo(() => ({ ...pillFilter, searchText }), [pillFilter, searchText]);
 
   function clearAll(): void {

@@ -23,7 +23,6 @@ import { getStaffName } from '../../domain/staff';
 import type { RouteParameters, ScreenProps } from '../../navigation/routes';
 import { useBusiness, useFormatMoney, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
-import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { SaleLoader } from '../shared/SaleLoader';
 import { ShareButtons } from '../shared/ShareButtons';
 import { useBackButton } from '../shared/useBackButton';
@@ -104,12 +103,11 @@ function RefundResult({
 function OutcomeHeader({ refunds }: { refunds: Refund[] }): ReactElement {
   const styles = useStyles();
   const formatMoney = useFormatMoney();
-  const isShortWindow = useIsShortWindow();
   const { title, text, halo } = describeOutcome(refunds);
   useAnnouncement(title);
   return (
     <View style={styles.outcome}>
-      <StatusHalo {...halo} size={isShortWindow ? 80 : 120} />
+      <StatusHalo {...halo} size={120} />
       <AppText role="heading" variant="figure" align="center" aria-live="polite">
         {title}
       </AppText>

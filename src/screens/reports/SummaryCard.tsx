@@ -17,8 +17,9 @@ import { formatInteger } from '../../domain/text';
 import { getNetMinor } from '../../domain/totals';
 import { useFormatMoney } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
-/** Longer amounts do not fit four to a row on a phone, so they are set two by two. */
+/** Four longer amounts overflow one row on a phone, so they use a 2 × 2 grid. */
 const MAX_ROW_AMOUNT_LENGTH = '€9,999.99'.length;
 
 export function SummaryCard({ report }: { report: Report }): ReactElement {
@@ -26,7 +27,7 @@ export function SummaryCard({ report }: { report: Report }): ReactElement {
   const formatMoney = useFormatMoney();
   const { period, range, totals, comparison } = report;
   const gross = formatMoney(totals.sales.amountMinor);
-  const isGrid = gross.length > MAX_ROW_AMOUNT_LENGTH;
+  const isGrid = useIsNarrowWindow() || gross.length > MAX_ROW_AMOUNT_LENGTH;
   const stats = [
     { label: 'Sales', value: formatInteger(totals.sales.count) },
     { label: 'Gross', value: gross },
