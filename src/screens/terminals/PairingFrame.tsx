@@ -1,6 +1,5 @@
 import { type ComponentProps, type ReactElement } from 'react';
 
-import type { Terminal } from '../../domain/terminal';
 import { SetupFrame } from '../setup/SetupFrame';
 
 export function PairingFrame(
