@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createEmptyDevice,
@@ -8,13 +8,20 @@ import {
   restoreBackup,
 } from '../backup/backupSupport';
 import { createUnresolvedPayment } from '../shifts/shiftActions';
-import { pressButton, pressDigits, renderApp, renderSignedIn } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressDigits,
+  renderApp,
+  renderSignedIn,
+  selectOption,
+} from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
 
 const NEW_PIN = '4821';
 
 async function signInWithNewPin() {
-  fireEvent.press(await screen.findByRole('radio', { name: /Maya/ }));
+  await selectOption(/Maya/);
   await pressDigits(NEW_PIN);
 }
 
@@ -44,7 +51,7 @@ test('a manager backs up, deletes all data, restores and signs in to the same hi
   await pressButton('Back up now');
   await pressButton('Done');
   await pressButton(/^Delete all local data/);
-  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+  await fillField('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
 
   shop.platform.filePicker.setFile({

@@ -1,17 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createEmptyShop, listCatalogue } from '../catalogue/catalogueSupport';
-import { pressButton, renderSignedIn } from '../support/renderApp';
+import { fillField, pressButton, renderSignedIn, selectOption } from '../support/renderApp';
 import { createTestShop, type SampleStaffId, type TestShop } from '../support/TestShop';
 
 async function openCatalogue(shop: TestShop, staffId: SampleStaffId = 'maya') {
   await renderSignedIn(shop, staffId);
   await pressButton('Menu');
   await pressButton(/Catalogue/);
-}
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 test('a product added with a new tax rate appears in the Sell grid with its price', async () => {
@@ -22,9 +18,9 @@ test('a product added with a new tax rate appears in the Sell grid with its pric
   await openCatalogue(shop);
 
   await pressButton('Add product');
-  typeText('Name', 'Coffee');
-  typeText('Price', '250');
-  typeText('Tax rate', '21');
+  await fillField('Name', 'Coffee');
+  await fillField('Price', '250');
+  await fillField('Tax rate', '21');
   await pressButton('Save product');
   await pressButton('Back');
   await pressButton(/^(Back|Close)$/);
@@ -40,16 +36,16 @@ test('a category created in the editor is selected', async () => {
   await pressButton('Add product');
 
   await pressButton('New category');
-  typeText('Category name', 'Gifts');
+  await fillField('Category name', 'Gifts');
   await pressButton('Save category');
 
   expect(screen.getByRole('button', { name: 'Category: Gifts' })).toBeOnTheScreen();
 });
 
-test('leaving the editor with unsaved changes asks first', async () => {
+test('leaving the editor with unsaved changes asks for confirmation', async () => {
   await openCatalogue(await createEmptyShop());
   await pressButton('Add product');
-  typeText('Name', 'Coffee');
+  await fillField('Name', 'Coffee');
 
   await pressButton('Back');
 
@@ -84,9 +80,9 @@ test('a file with unrecognised headings is imported after its columns are assign
   await pressButton('Choose CSV file');
 
   await pressButton(/^Name/);
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Tuote/ })));
+  await selectOption(/Tuote/);
   await pressButton(/^Price/);
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Hinta/ })));
+  await selectOption(/Hinta/);
   await pressButton('Review import');
   await pressButton('Import 1 product');
 

@@ -6,7 +6,7 @@ import {
   pressCharge,
   readStoredState,
   renderCart,
-} from '../payment/paymentScreenSupport';
+} from '../payments/paymentScreenSupport';
 import { advanceTime, pressButton, renderSignedIn } from '../support/renderApp';
 import { CARD_PAYMENT_DURATION_MS, createTestShop } from '../support/TestShop';
 
@@ -19,7 +19,7 @@ async function renderTwoEspressos() {
 }
 
 describe('an approved card', () => {
-  it('passes through waiting and processing to approved', async () => {
+  test('passes through waiting and processing to approved', async () => {
     const shop = await renderTwoEspressos();
 
     await pressCharge(shop, { kind: 'approve' }, 0);
@@ -32,7 +32,7 @@ describe('an approved card', () => {
     expect(getHeading('Approved')).toBeOnTheScreen();
   });
 
-  it('pays the sale and leads to a receipt with the brand, last 4 digits and entry mode', async () => {
+  test('pays the sale and leads to a receipt with the brand, last 4 digits and entry mode', async () => {
     const shop = await renderTwoEspressos();
     const card = {
       cardBrand: 'visa',
@@ -52,7 +52,7 @@ describe('an approved card', () => {
 });
 
 describe('a declined card', () => {
-  it('shows the reason and leaves the sale pending', async () => {
+  test('shows the reason and leaves the sale pending', async () => {
     const shop = await renderCart();
 
     await pressCharge(shop, DECLINE);
@@ -61,7 +61,7 @@ describe('a declined card', () => {
     expect((await readStoredState(shop)).cart?.status).toBe('pending');
   });
 
-  it('sends the same idempotency key on Retry', async () => {
+  test('sends the same idempotency key on Retry', async () => {
     const shop = await renderCart();
     await pressCharge(shop, DECLINE);
 
@@ -72,7 +72,7 @@ describe('a declined card', () => {
   });
 });
 
-it('cancels a waiting payment and makes the cart editable again', async () => {
+test('cancels a waiting payment and makes the cart editable again', async () => {
   const shop = await renderTwoEspressos();
   await pressCharge(shop, { kind: 'hold' });
 
@@ -83,7 +83,7 @@ it('cancels a waiting payment and makes the cart editable again', async () => {
   expect((await readStoredState(shop)).cart?.payments).toMatchObject([{ status: 'cancelled' }]);
 });
 
-it('resolves a payment that lost the network to approved, with no second charge', async () => {
+test('resolves a payment that lost the network to approved, with no second charge', async () => {
   const shop = await renderCart();
   await pressCharge(shop, { kind: 'drop_network' }, 0);
   act(() => shop.setOnline(false));
@@ -97,8 +97,8 @@ it('resolves a payment that lost the network to approved, with no second charge'
   expect(shop.terminal.listCharges()).toMatchObject([{ amountMinor: 500 }]);
 });
 
-describe('taps from Sell to the receipt', () => {
-  it('takes 2 for one item paid by card', async () => {
+describe('the number of taps from Sell to the receipt', () => {
+  test('is 2 for one item paid by card', async () => {
     const shop = await createTestShop();
     await renderSignedIn(shop);
 
@@ -110,7 +110,7 @@ describe('taps from Sell to the receipt', () => {
     expect(screen.getByText('€2.20 paid')).toBeOnTheScreen();
   });
 
-  it('takes 3 for one item paid in exact cash', async () => {
+  test('is 3 for one item paid in exact cash', async () => {
     await renderSignedIn(await createTestShop());
 
     await pressButton(/^Espresso, €/);

@@ -1,6 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, renderSignedIn } from '../support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderSignedIn,
+  selectOption,
+} from '../support/renderApp';
 import { createTestShop, type SampleStaffId } from '../support/TestShop';
 
 async function openFirstReceipt() {
@@ -21,9 +27,9 @@ async function openCardSale(staffId: SampleStaffId) {
 
 async function enterRefundAmount(digits: string) {
   await pressButton('Refund');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Amount' }));
-  fireEvent.changeText(screen.getByLabelText('Amount to refund'), digits);
-  fireEvent.press(screen.getByRole('radio', { name: 'Wrong order' }));
+  await selectOption('Amount');
+  await fillField('Amount to refund', digits);
+  await selectOption('Wrong order');
 }
 
 test('a refund of 2.00 leaves a sale of 5.00 partially refunded, and 3.01 is then rejected', async () => {
@@ -80,7 +86,7 @@ test('with two drawers open, a cash refund comes from the one that the manager c
   await openFirstReceipt();
   await enterRefundAmount('200');
   await pressButton(/Pay the cash from/);
-  fireEvent.press(screen.getByRole('radio', { name: /Tom.*drawer/ }));
+  await selectOption(/Tom.*drawer/);
   await pressButton('Refund €2.00');
   await pressButton('Confirm refund');
   await screen.findByText('Refund complete');

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { parseCsv, setTime } from '../reports/reportSupport';
-import { pressButton, renderSignedIn } from '../support/renderApp';
+import { pressButton, renderSignedIn, selectOption } from '../support/renderApp';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
 async function openReports(shop: TestShop) {
@@ -11,10 +11,6 @@ async function openReports(shop: TestShop) {
   await pressButton('Menu');
   await pressButton(/^Reports/);
   await screen.findByText(/^Net sales · /);
-}
-
-function choosePeriod(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 /** One sale of 12.00 at 10:00 on 15 January, and one of 5.00 at 10:00 today, 16 January. */
@@ -60,7 +56,7 @@ test('tapping a bar shows its hour and amount', async () => {
 test('one tap in the calendar and Apply report on that day', async () => {
   await openReports(await createTwoDayShop());
 
-  await choosePeriod('Choose dates');
+  await selectOption('Choose dates');
   fireEvent.press(screen.getByLabelText('Friday 15 January 2027'));
   await pressButton('Apply');
   expect(await screen.findByText('10:00 · €12.00 · 1 sale')).toBeOnTheScreen();
@@ -69,7 +65,7 @@ test('one tap in the calendar and Apply report on that day', async () => {
 test('the Yesterday pill reports on the previous day', async () => {
   await openReports(await createTwoDayShop());
 
-  await choosePeriod('Yesterday');
+  await selectOption('Yesterday');
   expect(await screen.findByText(/15 Jan 2027/)).toBeOnTheScreen();
 });
 
@@ -79,15 +75,15 @@ test.each([
 ])('the shortcut %s reports on %s', async (shortcut, rangeLabel) => {
   await openReports(await createTwoDayShop());
 
-  await choosePeriod('Choose dates');
-  await choosePeriod(shortcut);
+  await selectOption('Choose dates');
+  await selectOption(shortcut);
   expect(await screen.findByText(new RegExp(rangeLabel))).toBeOnTheScreen();
 });
 
 test('the calendar disables future days', async () => {
   await openReports(await createTwoDayShop());
 
-  await choosePeriod('Choose dates');
+  await selectOption('Choose dates');
   expect(screen.getByLabelText('Sunday 17 January 2027')).toBeDisabled();
 });
 
@@ -96,7 +92,7 @@ test('the previous figures stay on screen while the next period loads', async ()
   await openReports(shop);
   jest.spyOn(shop.platform.keyValueStore, 'getMany').mockReturnValue(new Promise(() => {}));
 
-  await choosePeriod('Week');
+  await selectOption('Week');
   expect(screen.getByLabelText('Updating')).toBeOnTheScreen();
   expect(screen.getByText('10:00 · €5.00 · 1 sale')).toBeOnTheScreen();
 });

@@ -11,20 +11,20 @@ async function renderSaleWithNoTerminal(staffId: SampleStaffId) {
 }
 
 describe('with no paired terminal', () => {
-  it('disables Charge with "Pair a terminal"', async () => {
+  test('disables Charge with "Pair a terminal"', async () => {
     await renderSaleWithNoTerminal('tom');
 
     expect(screen.getByRole('button', { name: 'Charge €2.20' })).toBeDisabled();
     expect(screen.getByText('Pair a terminal')).toBeOnTheScreen();
   });
 
-  it('keeps Cash enabled', async () => {
+  test('keeps Cash enabled', async () => {
     await renderSaleWithNoTerminal('tom');
 
     expect(screen.getByRole('button', { name: 'Cash' })).toBeEnabled();
   });
 
-  it('takes a manager from the reason to the pairing screen', async () => {
+  test('takes a manager from the reason to the pairing screen', async () => {
     await renderSaleWithNoTerminal('maya');
     await pressButton('Pair a terminal');
 

@@ -1,19 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/domain/timestamp';
 import { createFreshShop, createShopAtAccountStep, MANAGER, SHOP_FORM } from '../setup/freshShop';
 import {
   advanceTime,
+  fillField,
   pressButton,
   pressDigits,
   renderApp,
   renderSignedIn,
+  selectOption,
 } from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openSettings() {
   await pressButton('Menu');
@@ -26,7 +24,7 @@ test('a fresh install reaches Sell with the empty catalogue prompt', async () =>
   await fillField('Business name', SHOP_FORM.name);
   await pressButton(/^Currency/);
   await fillField('Search currency or country', 'sterling');
-  fireEvent.press(await screen.findByRole('radio', { name: /GBP/ }));
+  await selectOption(/GBP/);
   await fillField('Default tax rate', '20');
   await pressButton('Continue');
   await fillField('Manager’s name', MANAGER.name);

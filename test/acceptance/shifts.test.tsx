@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { closeShift } from '../shifts/shiftActions';
-import { pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
+import { fillField, pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
 
-it('closes a shift with correct totals and difference, and shares its Z-report', async () => {
+test('closes a shift with correct totals and difference, and shares its Z-report', async () => {
   const shop = await createTestShop();
   for (const amountMinor of [500, 750, 1200]) await shop.sellByCard(amountMinor);
   await shop.sellByCash(900);
@@ -13,7 +13,7 @@ it('closes a shift with correct totals and difference, and shares its Z-report',
   await pressButton('New sale');
   await pressButton('Menu');
   await pressButton('Close shift');
-  fireEvent.changeText(await screen.findByLabelText('Counted cash'), '10850');
+  await fillField('Counted cash', '10850');
 
   expect(screen.getByText('€24.50')).toBeOnTheScreen();
   expect(screen.getByText('€9.00')).toBeOnTheScreen();
@@ -31,7 +31,7 @@ it('closes a shift with correct totals and difference, and shares its Z-report',
   );
 });
 
-it('asks a user with no shift for a float before selling', async () => {
+test('asks a user with no shift for a float before selling', async () => {
   const shop = await createTestShop();
   await closeShift(shop);
   await renderSignedIn(shop, 'tom');

@@ -6,13 +6,12 @@ import {
   advanceTime,
   pressButton,
   pressDigits,
+  queryButton,
   renderApp,
   renderSignedIn,
   signIn,
 } from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
-
-const queryMenuButton = () => screen.queryByRole('button', { name: 'Menu' });
 
 test('five wrong PINs lock the pad for 60 seconds', async () => {
   const shop = await createTestShop();
@@ -29,7 +28,7 @@ test('five wrong PINs lock the pad for 60 seconds', async () => {
 
   await advanceTime(shop, 1_000);
   await signIn(shop, 'maya');
-  expect(queryMenuButton()).toBeOnTheScreen();
+  expect(queryButton('Menu')).toBeOnTheScreen();
 });
 
 test('a disabled person is not offered at sign-in', async () => {

@@ -102,7 +102,7 @@ test('the wake lock is held only while the file is written', async () => {
   expect([...heldCounts, shop.platform.wakeLock.heldCount]).toEqual([1, 0]);
 });
 
-test('a backup that outlasts the idle timeout does not lock the app', async () => {
+test('a backup that exceeds the idle timeout does not lock the app', async () => {
   const shop = await createTestShop();
   interceptAppends(shop, () => shop.clock.advanceBy(IDLE_TIMEOUT_MS / 2));
   await makeBackup(shop);

@@ -30,7 +30,7 @@ test('a payment approved on the old device after the backup is flagged as restor
   ]);
 });
 
-test('a watched cancellation is flagged as restored', async () => {
+test('a provisional cancellation is flagged as restored', async () => {
   const shop = await createTestShop();
   await shop.addAmount(500);
   await shop.chargeCard({ kind: 'buyer_cancels' });

@@ -22,7 +22,7 @@ beforeEach(() => {
   fake = new FakeTerminalService({ clock });
 });
 
-it.each([
+test.each([
   ['approve', 3_000, 'processing'],
   ['complete_on_lookup', 0, 'approved'],
   ['unresponsive', 60_000, 'queued'],
@@ -35,7 +35,7 @@ it.each([
   expect(getValue(await fake.getCheckout(ref)).status).toBe(expectedStatus);
 });
 
-it.each(['busy', 'offline'] as const)(
+test.each(['busy', 'offline'] as const)(
   'rejects one checkout when the terminal is %s',
   async (kind) => {
     fake.setNextOutcome({ kind });
@@ -45,7 +45,7 @@ it.each(['busy', 'offline'] as const)(
   },
 );
 
-it('clears a decline and plays the next outcome when the key is resent', async () => {
+test('clears a decline and plays the next outcome when the key is resent', async () => {
   fake.setNextOutcome({ kind: 'decline', reason: 'Insufficient funds' });
   const { ref } = getValue(await fake.createCheckout(REQUEST));
   await clock.advanceBy(3_000);
@@ -62,7 +62,7 @@ it('clears a decline and plays the next outcome when the key is resent', async (
   expect(fake.getReceivedIdempotencyKeys()).toEqual(['key-1', 'key-1']);
 });
 
-it('continues a checkout from serialised state', async () => {
+test('continues a checkout from serialised state', async () => {
   let stateJson = '';
   const onStateChange = (state: object) => {
     stateJson = JSON.stringify(state);
@@ -77,7 +77,7 @@ it('continues a checkout from serialised state', async () => {
   expect(getValue(await reloaded.getCheckout(ref)).status).toBe('approved');
 });
 
-it('lists registered past charges as completed', async () => {
+test('lists registered past charges as completed', async () => {
   const charge = { ...REFUND, checkoutRef: 'seeded', createdAtMs: 1, card: getSampleCard(0) };
   fake.registerPastCharges([charge]);
 
@@ -86,7 +86,7 @@ it('lists registered past charges as completed', async () => {
   expect(summaries).toMatchObject([{ ref: 'seeded', status: 'completed' }]);
 });
 
-it.each([
+test.each([
   ['too_old', 'refund_too_old', 0],
   ['needs_card', 'refund_needs_card', 0],
   ['lose_response', 'unreachable', 1],
@@ -100,7 +100,7 @@ it.each([
   },
 );
 
-it('keeps a refund of a payment that it never saw pending until it is settled', async () => {
+test('keeps a refund of a payment that it never saw pending until it is settled', async () => {
   fake.configure({ nextRefundOutcome: 'stay_pending' });
   await fake.refundPayment(REFUND);
   await clock.advanceBy(60_000);

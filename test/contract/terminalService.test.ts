@@ -66,13 +66,13 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     return getValue(await service.createPairingCode({ locationId, terminalName: 'Counter' }));
   }
 
-  it('is unauthorised after an unlink', async () => {
+  test('is unauthorised after an unlink', async () => {
     await service.unlinkAccount();
 
     expect(getError(await service.createCheckout(CHECKOUT_REQUEST)).code).toBe('unauthorised');
   });
 
-  it('finds a checkout again after a revocation and a relink', async () => {
+  test('finds a checkout again after a revocation and a relink', async () => {
     const ref = await startCheckout();
     driver.revokeAccount();
     expect(getError(await service.getCheckout(ref)).code).toBe('unauthorised');
@@ -81,7 +81,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect((await getSettledState(ref))?.status).toBe('approved');
   });
 
-  it('rejects a different account and keeps the link', async () => {
+  test('rejects a different account and keeps the link', async () => {
     const ref = await startCheckout();
     driver.signInToOtherAccount();
 
@@ -91,7 +91,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect((await service.getCheckout(ref)).ok).toBe(true);
   });
 
-  it('hides a checkout from another account', async () => {
+  test('hides a checkout from another account', async () => {
     const ref = await startCheckout();
     driver.signInToOtherAccount();
     await service.authoriseAccount({ requiredAccountRef: null });
@@ -99,13 +99,13 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getError(await service.getCheckout(ref)).code).toBe('not_found');
   });
 
-  it('takes a payment weeks after linking', async () => {
+  test('takes a payment weeks after linking', async () => {
     await driver.clock.advanceBy(20 * DAY_MS);
 
     expect((await takePayment()).amountMinor).toBe(500);
   });
 
-  it('pairs once the code is entered', async () => {
+  test('pairs once the code is entered', async () => {
     const code = await createPairingCode();
     expect(getValue(await service.getPairingStatus(code)).status).toBe('waiting');
 
@@ -114,7 +114,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.getPairingStatus(code)).status).toBe('paired');
   });
 
-  it('expires a code at the end of its lifetime', async () => {
+  test('expires a code at the end of its lifetime', async () => {
     const code = await createPairingCode();
 
     await driver.clock.advanceBy(code.lifetimeMs);
@@ -122,20 +122,20 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.getPairingStatus(code)).status).toBe('expired');
   });
 
-  it('moves from queued through waiting to approved', async () => {
+  test('moves from queued through waiting to approved', async () => {
     const statuses = (await pollCheckout(await startCheckout())).map(({ status }) => status);
 
     const required = [...new Set(statuses)].filter((status) => status !== 'processing');
     expect(required).toEqual(['queued', 'waiting', 'approved']);
   });
 
-  it('reports card details that the app can store', async () => {
+  test('reports card details that the app can store', async () => {
     const { card } = await takePayment();
 
     expect(cardDetailsSchema.parse(card)).toMatchObject({ cardBrand: 'visa', last4: '4242' });
   });
 
-  it('charges once when a key is resent before and after approval', async () => {
+  test('charges once when a key is resent before and after approval', async () => {
     const ref = await startCheckout();
     const refBeforeApproval = await startCheckout();
     await pollCheckout(ref);
@@ -146,7 +146,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(driver.countCharges()).toBe(1);
   });
 
-  it('keeps a declined checkout open', async () => {
+  test('keeps a declined checkout open', async () => {
     driver.setBuyerAction('is_declined');
 
     expect(await getSettledState(await startCheckout())).toMatchObject({
@@ -155,7 +155,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     });
   });
 
-  it('takes another card on the same checkout after a decline', async () => {
+  test('takes another card on the same checkout after a decline', async () => {
     driver.setBuyerAction('is_declined');
     const ref = await startCheckout();
     await pollCheckout(ref);
@@ -165,7 +165,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(await getSettledState(ref)).toMatchObject({ approval: { amountMinor: 500 } });
   });
 
-  it('guarantees a confirmed cancellation', async () => {
+  test('guarantees a confirmed cancellation', async () => {
     const ref = await startWaitingCheckout();
     await service.cancelCheckout(ref);
     await pollCheckout(ref);
@@ -176,7 +176,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.cancelCheckout(ref))).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['never_finishes', 'cancelling'],
     ['card_wins', 'approved'],
   ] as const)('reports the cancel result %s as %s', async (cancelResult, expectedStatus) => {
@@ -188,14 +188,14 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect((await getSettledState(ref))?.status).toBe(expectedStatus);
   });
 
-  it('returns the approval when asked to cancel a paid checkout', async () => {
+  test('returns the approval when asked to cancel a paid checkout', async () => {
     const ref = await startCheckout();
     await driver.clock.advanceBy(MINUTE_MS);
 
     expect(getValue(await service.cancelCheckout(ref)).status).toBe('approved');
   });
 
-  it('does not guarantee a cancellation by the buyer', async () => {
+  test('does not guarantee a cancellation by the buyer', async () => {
     driver.setBuyerAction('cancels');
 
     const state = await getSettledState(await startCheckout());
@@ -203,7 +203,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(state).toMatchObject({ status: 'closed', closeReason: 'buyer', canTakeMoney: true });
   });
 
-  it('can approve a checkout after its timeout', async () => {
+  test('can approve a checkout after its timeout', async () => {
     const ref = await startWaitingCheckout();
     await driver.clock.advanceBy(5 * MINUTE_MS);
     expect(await getSettledState(ref)).toMatchObject({
@@ -215,7 +215,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect((await getSettledState(ref))?.status).toBe('approved');
   });
 
-  it('creates nothing while the network is down', async () => {
+  test('creates nothing while the network is down', async () => {
     driver.setNetworkAvailable(false);
 
     const error = getError(await service.createCheckout(CHECKOUT_REQUEST));
@@ -225,7 +225,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(driver.countCharges()).toBe(0);
   });
 
-  it('finds a checkout whose create response was lost', async () => {
+  test('finds a checkout whose create response was lost', async () => {
     const createdAfter = driver.clock.getEpochMs();
     driver.loseNextCreateResponse();
     expect(getError(await service.createCheckout(CHECKOUT_REQUEST)).kind).toBe('unknown');
@@ -238,7 +238,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['another terminal', { terminalId: 'other', createdAfter: 0 }],
     ['a later time', { terminalId: CHECKOUT_REQUEST.terminalId, createdAfter: Date.UTC(2030, 0) }],
   ])('lists no checkout for %s', async (_description, query) => {
@@ -248,7 +248,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.listCheckouts(query))).toEqual([]);
   });
 
-  it('lists the refunds of a payment', async () => {
+  test('lists the refunds of a payment', async () => {
     const { providerPaymentRef } = await takePayment();
     const request = createRefundRequest(providerPaymentRef);
     const refund = getValue(await service.refundPayment(request));
@@ -258,17 +258,20 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     ]);
   });
 
-  it.each(['completed', 'failed'])('moves a refund from pending to %s', async (expectedStatus) => {
-    const request = createRefundRequest((await takePayment()).providerPaymentRef);
-    if (expectedStatus === 'failed') driver.failNextRefund();
-    const { status, providerRefundRef } = getValue(await service.refundPayment(request));
-    await driver.clock.advanceBy(MINUTE_MS);
+  test.each(['completed', 'failed'])(
+    'moves a refund from pending to %s',
+    async (expectedStatus) => {
+      const request = createRefundRequest((await takePayment()).providerPaymentRef);
+      if (expectedStatus === 'failed') driver.failNextRefund();
+      const { status, providerRefundRef } = getValue(await service.refundPayment(request));
+      await driver.clock.advanceBy(MINUTE_MS);
 
-    expect(status).toBe('pending');
-    expect(getValue(await service.getRefund(providerRefundRef)).status).toBe(expectedStatus);
-  });
+      expect(status).toBe('pending');
+      expect(getValue(await service.getRefund(providerRefundRef)).status).toBe(expectedStatus);
+    },
+  );
 
-  it('refunds once when a key is resent', async () => {
+  test('refunds once when a key is resent', async () => {
     const { providerPaymentRef } = await takePayment();
     await service.refundPayment(createRefundRequest(providerPaymentRef));
     getValue(await service.refundPayment(createRefundRequest(providerPaymentRef)));
@@ -276,7 +279,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_name, createDriver) => {
     expect(getValue(await service.getRefundedAmount(providerPaymentRef))).toBe(200);
   });
 
-  it('counts a refund made outside the app against the payment', async () => {
+  test('counts a refund made outside the app against the payment', async () => {
     const { providerPaymentRef } = await takePayment();
     driver.refundOutsideApp(providerPaymentRef, 301);
 

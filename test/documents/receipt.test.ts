@@ -34,7 +34,7 @@ async function createRefundedSale(status: 'completed' | 'failed'): Promise<Sale>
   return { ...sale, refunds: [{ ...refund, status }] };
 }
 
-it('lists the card’s brand, last 4 digits, entry mode, auth code and chip application', async () => {
+test('lists the card’s brand, last 4 digits, entry mode, auth code and chip application', async () => {
   await shop.addAmount(500);
   const sale = await shop.chargeCard({
     kind: 'approve',
@@ -60,20 +60,20 @@ it('lists the card’s brand, last 4 digits, entry mode, auth code and chip appl
   );
 });
 
-it('lists the cash received and the change', async () => {
+test('lists the cash received and the change', async () => {
   await shop.addAmount(1340);
   expect(renderText(await shop.takeCash(2000))).toContain(
     'Cash: €13.40\n  Received: €20.00\n  Change: €6.60',
   );
 });
 
-it('omits a card attempt that took no money', async () => {
+test('omits a card attempt that took no money', async () => {
   await shop.addAmount(500);
   await shop.chargeCard({ kind: 'busy' });
   expect(renderText(await shop.takeCash())).not.toContain('Entry');
 });
 
-it('lists tax by rate after the sale discount', async () => {
+test('lists tax by rate after the sale discount', async () => {
   await shop.addAmount(2420, 21);
   await shop.addAmount(2200, 10);
   await shop.services.cart.setSaleDiscount({ kind: 'percent', percent: 50 });
@@ -84,21 +84,21 @@ it('lists tax by rate after the sale discount', async () => {
   expect(text).toContain('21% on €10.00: €2.10\n10% on €10.00: €1.00');
 });
 
-it('ends with the shop’s footer', async () => {
+test('ends with the shop’s footer', async () => {
   expect(renderText(await shop.sellByCash(500))).toMatch(/Thank you\. See you again soon!$/);
 });
 
-it('stamps a copy and lists its refunds', async () => {
+test('stamps a copy and lists its refunds', async () => {
   const text = renderText(await createRefundedSale('completed'), true);
   expect(text).toContain('*** COPY ***');
   expect(text).toContain('Refunded in cash: −€2.00');
 });
 
-it('omits a failed refund from a copy', async () => {
+test('omits a failed refund from a copy', async () => {
   expect(renderText(await createRefundedSale('failed'), true)).not.toContain('Refund');
 });
 
-it('escapes an item name in HTML', async () => {
+test('escapes an item name in HTML', async () => {
   await shop.services.cart.addCustomAmount({ amountMinor: 500, taxRatePct: 0, name: '<b>Tea</b>' });
   const html = renderPrintoutHtml(createPrintout(await shop.takeCash()));
   expect(html).toContain('&lt;b&gt;Tea&lt;/b&gt;');

@@ -20,7 +20,7 @@ const NEW_PAYMENT = createCardPayment(
   500,
   { terminalId: 'terminal-1', deviceId: 'device-1', accountRef: 'account-1' },
 );
-const withCheckout = (fields: Partial<Payment>): Payment => ({
+const createPaymentWithCheckout = (fields: Partial<Payment>): Payment => ({
   ...NEW_PAYMENT,
   checkoutRef: ref,
   ...fields,
@@ -29,21 +29,27 @@ const DECLINE = { declineRef: 'decline-1', declineReason: 'Insufficient funds' }
 
 const PAYMENTS = {
   sentWithoutRef: NEW_PAYMENT,
-  sent: withCheckout({}),
-  waiting: withCheckout({ status: 'waiting' }),
-  processing: withCheckout({ status: 'processing' }),
-  declined: withCheckout({ status: 'declined', ...DECLINE }),
-  timedOut: withCheckout({ status: 'timed_out' }),
-  unknown: withCheckout({ status: 'unknown' }),
+  sent: createPaymentWithCheckout({}),
+  waiting: createPaymentWithCheckout({ status: 'waiting' }),
+  processing: createPaymentWithCheckout({ status: 'processing' }),
+  declined: createPaymentWithCheckout({ status: 'declined', ...DECLINE }),
+  timedOut: createPaymentWithCheckout({ status: 'timed_out' }),
+  unknown: createPaymentWithCheckout({ status: 'unknown' }),
   unknownWithoutRef: { ...NEW_PAYMENT, status: 'unknown' },
-  cancelledProvisional: withCheckout({ status: 'cancelled', resolution: 'provisional' }),
+  cancelledProvisional: createPaymentWithCheckout({
+    status: 'cancelled',
+    resolution: 'provisional',
+  }),
   cancelledWithoutRef: { ...NEW_PAYMENT, status: 'cancelled', resolution: 'provisional' },
-  cancelledFinal: withCheckout({ status: 'cancelled', resolution: 'final' }),
-  declinedFinal: withCheckout({ status: 'declined', resolution: 'final', ...DECLINE }),
-  approved: withCheckout({ status: 'approved', resolution: 'final' }),
+  cancelledFinal: createPaymentWithCheckout({ status: 'cancelled', resolution: 'final' }),
+  declinedFinal: createPaymentWithCheckout({ status: 'declined', resolution: 'final', ...DECLINE }),
+  approved: createPaymentWithCheckout({ status: 'approved', resolution: 'final' }),
 } satisfies Record<string, Payment>;
 
-const report = (checkout: Checkout): PaymentEvent => ({ type: 'checkout_reported', checkout });
+const createReportEvent = (checkout: Checkout): PaymentEvent => ({
+  type: 'checkout_reported',
+  checkout,
+});
 
 const EVENTS = {
   found: { type: 'checkout_found', checkoutRef: ref },
@@ -54,18 +60,28 @@ const EVENTS = {
   retry: { type: 'retry_requested' },
   cancel: { type: 'cancel_requested' },
   expired: { type: 'retention_expired' },
-  queued: report({ ref, status: 'queued' }),
-  waiting: report({ ref, status: 'waiting', latestDecline: null }),
-  newDecline: report({
+  queued: createReportEvent({ ref, status: 'queued' }),
+  waiting: createReportEvent({ ref, status: 'waiting', latestDecline: null }),
+  newDecline: createReportEvent({
     ref,
     status: 'waiting',
     latestDecline: { ref: 'decline-2', reason: 'Card expired' },
   }),
-  processing: report({ ref, status: 'processing' }),
-  cancelling: report({ ref, status: 'cancelling' }),
-  closedForGood: report({ ref, status: 'closed', closeReason: 'seller', canTakeMoney: false }),
-  closedForNow: report({ ref, status: 'closed', closeReason: 'timeout', canTakeMoney: true }),
-  approved: report({
+  processing: createReportEvent({ ref, status: 'processing' }),
+  cancelling: createReportEvent({ ref, status: 'cancelling' }),
+  closedForGood: createReportEvent({
+    ref,
+    status: 'closed',
+    closeReason: 'seller',
+    canTakeMoney: false,
+  }),
+  closedForNow: createReportEvent({
+    ref,
+    status: 'closed',
+    closeReason: 'timeout',
+    canTakeMoney: true,
+  }),
+  approved: createReportEvent({
     ref,
     status: 'approved',
     approval: { providerPaymentRef: 'charge-1', amountMinor: 500, card },

@@ -1,6 +1,6 @@
 import { calculateEqualShare, listQuickCashAmounts } from '../../src/domain/tenderAmounts';
 
-it.each([
+test.each([
   [1351, 'EUR', [1400, 1500, 2000]],
   [220, 'GBP', [300, 500, 1000]],
   [2000, 'EUR', [5000, 10000]],
@@ -13,6 +13,6 @@ it.each([
   expect(listQuickCashAmounts(dueMinor, currency)).toEqual(expectedAmounts);
 });
 
-it('rounds an equal share up', () => {
+test('rounds an equal share up', () => {
   expect(calculateEqualShare(1000, 3)).toBe(334);
 });

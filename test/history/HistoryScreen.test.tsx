@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderSignedIn } from '../support/renderApp';
+import { fillField, pressButton, renderSignedIn } from '../support/renderApp';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
 const ROW_SUBTITLE = /^#\d+ · /;
@@ -29,7 +29,7 @@ test('the number of mounted rows stays bounded while scrolling', async () => {
 
 test('a search finds the oldest receipt', async () => {
   await openHistory(await createTestShop({ saleCount: 600 }));
-  fireEvent.changeText(await screen.findByLabelText('Receipt number or last 4 digits'), '1');
+  await fillField('Receipt number or last 4 digits', '1');
   expect(await screen.findByText(/^#1 · /)).toBeOnTheScreen();
 });
 

@@ -189,7 +189,7 @@ describe('a card refund', () => {
     },
   );
 
-  test('that was abandoned after a lost request does not claim an earlier refund', async () => {
+  test('that was abandoned after a lost request is not matched to an earlier refund', async () => {
     await sendRefund();
     await shop.clock.advanceBy(MINUTE_MS);
     shop.mock.injectFault('refundPayment', { type: 'lose_request' });

@@ -181,7 +181,7 @@ describe.each(BEHAVIOUR_VALUES.replayResponse)(
       { type: 'rate_limit' },
       { type: 'server_error', isProcessed: true },
       { type: 'html_page', isProcessed: true },
-    ] as const)('a create request that meets $type charges once', async (fault) => {
+    ] as const)('a create request with the fault $type charges once', async (fault) => {
       shop = await createSquareShop({ replayResponse });
       shop.mock.terminal.scriptCheckout = () => [
         { afterMs: 0, type: 'show' },

@@ -68,7 +68,7 @@ describe('polling', () => {
     expect(getCheckout).not.toHaveBeenCalled();
   });
 
-  test('continues behind the PIN lock', async () => {
+  test('continues while the app is locked', async () => {
     await shop.services.tender.chargeCard();
     shop.services.session.lock();
 
@@ -131,7 +131,7 @@ describe('while the status is unknown', () => {
 });
 
 describe('after a lost create request', () => {
-  test('the same key is resent while the cashier is watching', async () => {
+  test('the same key is resent while the Payment screen is open', async () => {
     await chargeWithLostRequest();
     attendPayment();
 

@@ -109,7 +109,7 @@ describe('Serve next customer', () => {
       ).resolves.toMatchObject({ status: 'sent' });
     });
 
-    test('frees that terminal after the checkout deadline', async () => {
+    test('unblocks that terminal after the checkout deadline', async () => {
       await shop.clock.advanceBy(5 * MINUTE_MS);
 
       await expect(shop.services.tender.chargeCard()).resolves.toMatchObject({
@@ -179,7 +179,7 @@ describe('abandoning', () => {
       await expect(abandonPayment()).rejects.toMatchObject({ code: 'forbidden' });
     });
 
-    test('voids the sale and frees the till', async () => {
+    test('voids the sale and unblocks the till', async () => {
       await abandonPayment();
 
       expect(shop.state).toMatchObject({ cart: null, activeSales: [{ status: 'voided' }] });

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import {
   advanceTime,
+  fillField,
   pressButton,
   pressDigits,
   renderApp,
@@ -98,12 +99,12 @@ test('an unreadable shop is erased only after the typed confirmation', async () 
   await pressButton('Erase everything');
   expect(storedValues.get('staff')).toBe(TRUNCATED_JSON);
 
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+  await fillField('Type DELETE to confirm', 'DELETE');
   await pressButton('Erase everything');
   expect(await screen.findByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
 });
 
-test('a truncated catalogue is reported and kept while the till carries on', async () => {
+test('a truncated catalogue is reported and kept while selling continues', async () => {
   storedValues.set('products/0', TRUNCATED_JSON);
   await renderSignedIn(shop);
   expect(screen.getByText(/Can’t read part of the catalogue/)).toBeOnTheScreen();
@@ -112,18 +113,18 @@ test('a truncated catalogue is reported and kept while the till carries on', asy
 });
 
 test('a dismissed write warning returns with the next outage', async () => {
-  async function writeFailedTry(shouldFailWrites: boolean) {
+  async function recordFailedSignIn(shouldFailWrites: boolean) {
     shop.platform.keyValueStore.shouldFailWrites = shouldFailWrites;
     await pressDigits('0000');
     await advanceTime(shop, 0);
   }
   await renderApp(shop);
-  await writeFailedTry(true);
+  await recordFailedSignIn(true);
   await pressButton('Dismiss warning');
   expect(screen.queryByText('This device isn’t saving')).toBeNull();
 
-  await writeFailedTry(false);
-  await writeFailedTry(true);
+  await recordFailedSignIn(false);
+  await recordFailedSignIn(true);
   expect(screen.getByText('This device isn’t saving')).toBeOnTheScreen();
 });
 

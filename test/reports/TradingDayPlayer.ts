@@ -4,7 +4,7 @@ import type { RefundSelection } from '../../src/domain/refundPlan';
 import { getDueMinor, getOwedMinor, isSaleOpen } from '../../src/domain/sale';
 import { getClosingFigures, type ShiftReport } from '../../src/domain/shiftReport';
 import type { SampleStaffId, TestShop } from '../support/TestShop';
-import { refundSale, setTime } from './reportSupport';
+import { completeRefund, setTime } from './reportSupport';
 
 const STAFF_IDS: SampleStaffId[] = ['maya', 'tom', 'aisha'];
 const RANDOM_ACTION_COUNT = 10;
@@ -141,7 +141,7 @@ export class TradingDayPlayer {
       quotes.filter((quote) => quote.refundableMinor > 0),
     );
     shop.terminal.configure({ nextRefundOutcome });
-    await refundSale(shop, saleId, await this.pickSelection(saleId, refundableMinor));
+    await completeRefund(shop, saleId, await this.pickSelection(saleId, refundableMinor));
     shop.terminal.configure({ nextRefundOutcome: 'complete' });
   }
 

@@ -5,7 +5,12 @@ import type { Shift } from '../../src/domain/shift';
 import type { Totals } from '../../src/domain/totals';
 import { ManualClock } from '../support/ManualClock';
 import { createTestShop, type TestShop } from '../support/TestShop';
-import { calculateRawFigures, calculateRawTaxByRate, readStoredRecords, sum } from './rawFigures';
+import {
+  calculateRawFigures,
+  calculateRawTaxByRate,
+  readStoredRecords,
+  sumValues,
+} from './rawFigures';
 import { createSingleDayRange, exportCsvRows } from './reportSupport';
 import { TradingDayPlayer } from './TradingDayPlayer';
 
@@ -26,8 +31,8 @@ function getFigures(totals: Totals): ReturnType<typeof calculateRawFigures> {
     discountMinor: totals.discountMinor,
     refundMinor: totals.refunds.amountMinor,
     repaymentMinor: totals.repayments.amountMinor,
-    netTaxMinor: sum(listNetTax(totals), (tax) => tax.netTaxMinor),
-    paymentCount: sum(Object.values(totals.paymentsByMethod), (tally) => tally.count),
+    netTaxMinor: sumValues(listNetTax(totals), (tax) => tax.netTaxMinor),
+    paymentCount: sumValues(Object.values(totals.paymentsByMethod), (tally) => tally.count),
     cardMinor: totals.paymentsByMethod.card?.amountMinor ?? 0,
     cashMinor: totals.paymentsByMethod.cash?.amountMinor ?? 0,
     cashReturnedMinor: totals.refundsByMethod.cash?.amountMinor ?? 0,
@@ -37,7 +42,7 @@ function getFigures(totals: Totals): ReturnType<typeof calculateRawFigures> {
 }
 
 function sumColumn(rows: Record<string, string>[], column: string) {
-  return sum(rows, (row) => Number(row[column]!.replace('.', '')));
+  return sumValues(rows, (row) => Number(row[column]!.replace('.', '')));
 }
 
 describe.each(SEEDS)('after the trading days of seed %i', (seed) => {
@@ -111,7 +116,7 @@ describe.each(SEEDS)('after the trading days of seed %i', (seed) => {
   test('the card total equals what the provider charged', async () => {
     const { totals } = await shop.services.reports.getReport(WHOLE_RANGE);
     expect(getFigures(totals).cardMinor).toBe(
-      sum(shop.terminal.listCharges(), (charge) => charge.amountMinor),
+      sumValues(shop.terminal.listCharges(), (charge) => charge.amountMinor),
     );
   });
 
@@ -129,7 +134,7 @@ describe.each(SEEDS)('after the trading days of seed %i', (seed) => {
         sales,
         createSingleDayRange(closedAt!.slice(0, 10)),
       );
-      const movedMinor = sum(cashMovements, ({ direction, amountMinor }) =>
+      const movedMinor = sumValues(cashMovements, ({ direction, amountMinor }) =>
         direction === 'in' ? amountMinor : -amountMinor,
       );
       expect(player.zReportsByShiftId.get(id)?.drawer.expectedMinor).toBe(

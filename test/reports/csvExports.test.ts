@@ -4,7 +4,7 @@ import {
   createSingleDayRange,
   exportCsvRows,
   parseCsv,
-  refundSale,
+  completeRefund,
   setTime,
 } from './reportSupport';
 
@@ -123,7 +123,7 @@ describe('the refunds file', () => {
   test('keeps a reason that resembles a formula as text', async () => {
     const shop = await createTestShop();
     const sale = await shop.sellByCash(500);
-    await refundSale(shop, sale.id, { mode: 'full' }, '=1+1');
+    await completeRefund(shop, sale.id, { mode: 'full' }, '=1+1');
     expect(await exportCsvRows(shop, 'refunds', TODAY)).toMatchObject([{ Reason: "'=1+1" }]);
   });
 
@@ -131,7 +131,7 @@ describe('the refunds file', () => {
     const shop = await createTestShop();
     const sale = await shop.sellByCard(500);
     shop.terminal.configure({ nextRefundOutcome: 'fail' });
-    await refundSale(shop, sale.id, { mode: 'amount', amountMinor: 200 });
+    await completeRefund(shop, sale.id, { mode: 'amount', amountMinor: 200 });
 
     expect(await exportCsvRows(shop, 'refunds', TODAY)).toMatchObject([
       { Amount: '2.00', Tax: '0.35', Status: 'Failed' },
@@ -143,7 +143,7 @@ describe('the refunds file', () => {
 test('the tax file shows the arithmetic of each rate', async () => {
   const shop = await createTestShop();
   const sale = await shop.sellByCash(500);
-  await refundSale(shop, sale.id, { mode: 'amount', amountMinor: 200 });
+  await completeRefund(shop, sale.id, { mode: 'amount', amountMinor: 200 });
 
   expect(await exportCsvRows(shop, 'tax', TODAY)).toMatchObject([
     {

@@ -2,31 +2,31 @@ import type { DayRange } from '../../src/domain/dayRange';
 import type { Refund } from '../../src/domain/refund';
 import type { Sale } from '../../src/domain/sale';
 import type { TaxTotals } from '../../src/domain/totals';
+import { parseRecords, sumNumbers } from '../simulation/oracle/evidence';
 import type { TestShop } from '../support/TestShop';
 
 // The oracle of the agreement test. It reads stored JSON and calls none of the app's arithmetic.
 
 export function readStoredRecords<Value>(shop: TestShop, keyPrefix: string): Value[] {
-  return [...shop.platform.keyValueStore.values]
-    .filter(([key]) => key.startsWith(keyPrefix))
-    .map(([, text]) => JSON.parse(text) as Value);
+  return parseRecords<Value>(shop.platform.keyValueStore.values, keyPrefix);
 }
 
-export function sum<Item>(items: Item[], getValue: (item: Item) => number) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+export function sumValues<Item>(items: Item[], getValue: (item: Item) => number) {
+  return sumNumbers(items.map(getValue));
 }
 
-const sumAmounts = (items: { amountMinor: number }[]) => sum(items, (item) => item.amountMinor);
+const sumAmounts = (items: { amountMinor: number }[]) =>
+  sumValues(items, (item) => item.amountMinor);
 
 /** Each line's amount after its share of the sale discount, and the tax in that amount. */
 function listLineAmounts({ lines, discountMinor }: Sale) {
   const amounts = lines.map((line) => line.unitPriceMinor * line.qty - line.lineDiscountMinor);
-  const subtotalMinor = sum(amounts, (amount) => amount);
+  const subtotalMinor = sumValues(amounts, (amount) => amount);
   const shares = amounts.map((amount) => Math.floor((amount * discountMinor) / subtotalMinor));
   const getRemainder = (index: number) => (amounts[index]! * discountMinor) % subtotalMinor;
   const roundedUpIndexes = [...lines.keys()]
     .sort((a, b) => getRemainder(b) - getRemainder(a) || a - b)
-    .slice(0, discountMinor - sum(shares, (share) => share));
+    .slice(0, discountMinor - sumValues(shares, (share) => share));
 
   return lines.map(({ taxRatePct }, index) => {
     const amountMinor = amounts[index]! - shares[index]! - Number(roundedUpIndexes.includes(index));
@@ -78,26 +78,27 @@ export function calculateRawFigures(sales: Sale[], range: DayRange) {
     .flatMap((sale) => sale.refunds)
     .map((refund) => {
       const sign = Number(isInRange(refund.createdAt)) - Number(isInRange(refund.failure?.at));
-      const taxMinor = sum(refund.amountsByTaxRate, (amount) => amount.taxMinor);
+      const taxMinor = sumValues(refund.amountsByTaxRate, (amount) => amount.taxMinor);
       return { ...refund, amountMinor: sign * refund.amountMinor, taxMinor: sign * taxMinor };
     });
-  const grossMinor = sum(paidSales, (sale) => sale.totalMinor);
+  const grossMinor = sumValues(paidSales, (sale) => sale.totalMinor);
   const lines = paidSales.flatMap((sale) => sale.lines);
 
   return {
     saleCount: paidSales.length,
     grossMinor,
-    discountMinor: sum(lines, (line) => line.unitPriceMinor * line.qty) - grossMinor,
+    discountMinor: sumValues(lines, (line) => line.unitPriceMinor * line.qty) - grossMinor,
     refundMinor: sumAmounts(refunds.filter(({ purpose }) => purpose === 'sale')),
     repaymentMinor: sumAmounts(refunds.filter(({ purpose }) => purpose === 'repayment')),
     netTaxMinor:
-      sum(paidSales, (sale) => sale.taxMinor) - sum(refunds, (refund) => refund.taxMinor),
+      sumValues(paidSales, (sale) => sale.taxMinor) -
+      sumValues(refunds, (refund) => refund.taxMinor),
     paymentCount: payments.length,
     cardMinor: sumAmounts(payments.filter(({ method }) => method === 'card')),
     cashMinor: sumAmounts(payments.filter(({ method }) => method === 'cash')),
     cashReturnedMinor: sumAmounts(refunds.filter(({ method }) => method === 'cash')),
-    overpaidMinor: sum(payments, (payment) => payment.overpaidMinor),
-    voidedMinor: sum(
+    overpaidMinor: sumValues(payments, (payment) => payment.overpaidMinor),
+    voidedMinor: sumValues(
       voidedSales.flatMap(listApproved),
       (payment) => payment.amountMinor - payment.overpaidMinor,
     ),

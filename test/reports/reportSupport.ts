@@ -15,7 +15,8 @@ export function setTime(shop: TestShop, isoTime: string) {
   shop.signIn('maya');
 }
 
-export async function refundSale(
+/** Also waits for the provider to settle a card refund. */
+export async function completeRefund(
   shop: TestShop,
   saleId: string,
   selection: RefundSelection,

@@ -2,7 +2,7 @@ import { getAverageSaleMinor, getCarriedPaymentsMinor, listNetTax } from '../../
 import { getNetMinor } from '../../src/domain/totals';
 import { ManualClock } from '../support/ManualClock';
 import { createTestShop, type TestShop } from '../support/TestShop';
-import { createSingleDayRange, refundSale, setTime } from './reportSupport';
+import { createSingleDayRange, completeRefund, setTime } from './reportSupport';
 
 const TODAY = createSingleDayRange('2027-01-15');
 
@@ -51,7 +51,7 @@ test('a refund lowers the net of its own day, and leaves the day of the sale unc
   const shop = await createTestShop();
   const sale = await shop.sellByCash(500);
   setTime(shop, '2027-01-16T10:00Z');
-  await refundSale(shop, sale.id, { mode: 'amount', amountMinor: 200 });
+  await completeRefund(shop, sale.id, { mode: 'amount', amountMinor: 200 });
 
   expect(getNetMinor((await shop.services.reports.getReport('yesterday')).totals)).toBe(500);
   expect(getNetMinor((await shop.services.reports.getReport('today')).totals)).toBe(-200);
@@ -62,7 +62,7 @@ test('tax at each rate is net of refunds', async () => {
   const sale = await shop.sellByCash(500);
   await shop.addAmount(1100, 10);
   await shop.takeCash();
-  await refundSale(shop, sale.id, { mode: 'amount', amountMinor: 200 });
+  await completeRefund(shop, sale.id, { mode: 'amount', amountMinor: 200 });
 
   expect(listNetTax((await shop.services.reports.getReport('today')).totals)).toMatchObject([
     { taxRatePct: 21, taxMinor: 87, refundedTaxMinor: 35, netTaxMinor: 52, netBeforeTaxMinor: 248 },
@@ -143,7 +143,7 @@ describe('the comparison', () => {
     const shop = await createTestShop();
     const sale = await shop.sellByCash(500);
     setTime(shop, '2027-01-16T10:00Z');
-    await refundSale(shop, sale.id, { mode: 'full' });
+    await completeRefund(shop, sale.id, { mode: 'full' });
     await sellAt(shop, '2027-01-23T12:00Z', 500);
 
     expect((await shop.services.reports.getReport('today')).comparison).toBeNull();

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressDigits,
+  queryButton,
+  renderSignedIn,
+  selectOption,
+} from '../support/renderApp';
 import { createTestShop, type TestShop } from '../support/TestShop';
-import { chooseOption, getProduct, queryButton } from './sellSupport';
+import { getProduct } from './sellSupport';
 
 async function createShopWithCart(...productNames: string[]) {
   const shop = await createTestShop();
@@ -15,17 +22,17 @@ async function renderCart(shop: TestShop) {
   await pressButton(/^Current sale/);
 }
 
-it('applies a typed quantity and a line discount', async () => {
+test('applies a typed quantity and a line discount', async () => {
   await renderCart(await createShopWithCart('Flat white'));
   await pressButton('Edit Flat white, €3.40 each');
-  fireEvent.changeText(screen.getByLabelText('Quantity'), '12');
-  await chooseOption('10%');
+  await fillField('Quantity', '12');
+  await selectOption('10%');
   await pressButton('Save');
 
   expect(queryButton('Charge €36.72')).toBeOnTheScreen();
 });
 
-it('removes a sale discount', async () => {
+test('removes a sale discount', async () => {
   const shop = await createShopWithCart('Flat white');
   await shop.services.cart.setSaleDiscount({ kind: 'amount', amountMinor: 100 });
   await renderCart(shop);
@@ -35,20 +42,20 @@ it('removes a sale discount', async () => {
   expect(queryButton('Charge €3.40')).toBeOnTheScreen();
 });
 
-it('adds a custom amount with its name and tax rate', async () => {
+test('adds a custom amount with its name and tax rate', async () => {
   const shop = await createTestShop();
   await renderSignedIn(shop);
   await pressButton('Custom amount');
   await pressDigits('1210');
-  fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Mug');
-  await chooseOption('21% tax');
+  await fillField('Name (optional)', 'Mug');
+  await selectOption('21% tax');
   await pressButton('Add €12.10');
 
   await shop.restart();
   expect(shop.cart.lines).toMatchObject([{ name: 'Mug', unitPriceMinor: 1210, taxRatePct: 21 }]);
 });
 
-it('asks before clearing several items', async () => {
+test('asks before clearing several items', async () => {
   await renderCart(await createShopWithCart('Flat white', 'Scone'));
   await pressButton('Clear');
   expect(screen.getByText(/^This removes 2 items/)).toBeOnTheScreen();
@@ -57,7 +64,7 @@ it('asks before clearing several items', async () => {
   expect(await screen.findByText('Add an item to start a sale')).toBeOnTheScreen();
 });
 
-it('refuses to add a product to a part-paid sale', async () => {
+test('refuses to add a product to a part-paid sale', async () => {
   const shop = await createShopWithCart('Toastie');
   await shop.takeCash(500);
   await renderSignedIn(shop);
@@ -66,7 +73,7 @@ it('refuses to add a product to a part-paid sale', async () => {
   expect(screen.getByText(/^This sale is part paid/)).toBeOnTheScreen();
 });
 
-it('explains the cash and card money before a part-paid sale is cancelled', async () => {
+test('explains the cash and card money before a part-paid sale is cancelled', async () => {
   const shop = await createShopWithCart('Toastie');
   await shop.takeCash(200);
   await shop.chargeCard({ kind: 'approve' }, 300);
@@ -76,7 +83,7 @@ it('explains the cash and card money before a part-paid sale is cancelled', asyn
   expect(screen.getByText(/€2\.00 back from the drawer.*€3\.00 paid by card/s)).toBeOnTheScreen();
 });
 
-it('resumes a sale that was saved for later', async () => {
+test('resumes a sale that was saved for later', async () => {
   await renderCart(await createShopWithCart('Flat white'));
   await pressButton('Save for later');
   await pressButton('1 open sale');

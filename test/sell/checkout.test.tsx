@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, renderSignedIn } from '../support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  queryButton,
+  renderSignedIn,
+  selectOption,
+} from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
-import { chooseOption, queryButton } from './sellSupport';
 
 function listPaymentHeadings() {
   return screen.queryAllByRole('heading', { name: 'Payment', includeHiddenElements: true });
 }
 
-it('opens Payment once when the terminal rejects the charge at once', async () => {
+test('opens Payment once when the terminal rejects the charge at once', async () => {
   const shop = await createTestShop();
   shop.terminal.setNextOutcome({ kind: 'busy' });
   await renderSignedIn(shop);
@@ -20,7 +25,7 @@ it('opens Payment once when the terminal rejects the charge at once', async () =
   expect(listPaymentHeadings()).toHaveLength(1);
 });
 
-it('returns to Payment after a restart during a card payment', async () => {
+test('returns to Payment after a restart during a card payment', async () => {
   const shop = await createTestShop();
   await shop.addAmount(500);
   await shop.chargeCard({ kind: 'hold' });
@@ -29,7 +34,7 @@ it('returns to Payment after a restart during a card payment', async () => {
   expect(listPaymentHeadings()).toHaveLength(1);
 });
 
-it('returns to Receipt after a restart with a paid cart', async () => {
+test('returns to Receipt after a restart with a paid cart', async () => {
   const shop = await createTestShop();
   await shop.sellByCash(500);
   await renderSignedIn(shop);
@@ -38,11 +43,11 @@ it('returns to Receipt after a restart with a paid cart', async () => {
   expect(screen.getByText('Add an item to start a sale')).toBeOnTheScreen();
 });
 
-it('charges the terminal that was chosen in the header', async () => {
+test('charges the terminal that was chosen in the header', async () => {
   const shop = await createTestShop();
   await renderSignedIn(shop, 'tom');
   await pressButton('Terminal: Front counter, online');
-  await chooseOption(/Terrace/);
+  await selectOption(/Terrace/);
   await pressButton(/^Espresso/);
   await pressButton('Charge €2.20');
 
@@ -50,7 +55,7 @@ it('charges the terminal that was chosen in the header', async () => {
   expect(shop.latestPayment.terminalId).toBe('terminal-2');
 });
 
-it('offers another terminal when an earlier payment holds the default one', async () => {
+test('offers another terminal when an earlier payment holds the default one', async () => {
   const shop = await createTestShop();
   shop.terminal.configure({ cancelMode: 'never_finishes' });
   await shop.addAmount(500);
@@ -60,14 +65,14 @@ it('offers another terminal when an earlier payment holds the default one', asyn
   await pressButton(/^Espresso/);
   await pressButton('Charge €2.20');
   expect(screen.getByText(/^Front counter may still be showing/)).toBeOnTheScreen();
-  await chooseOption(/Terrace/);
+  await selectOption(/Terrace/);
   await advanceTime(shop, 0);
 
   await shop.restart();
   expect(shop.latestPayment).toMatchObject({ terminalId: 'terminal-2', amountMinor: 220 });
 });
 
-it('completes a sale whose total is zero without a payment', async () => {
+test('completes a sale whose total is zero without a payment', async () => {
   const shop = await createTestShop();
   await shop.addAmount(500);
   await shop.services.cart.setSaleDiscount({ kind: 'percent', percent: 100 });
@@ -80,15 +85,18 @@ it('completes a sale whose total is zero without a payment', async () => {
   expect(await shop.database.getSale(saleId)).toMatchObject({ status: 'paid', payments: [] });
 });
 
-it.each(['Charge €2.20', 'Cash'])('"%s" asks a manager with no shift to open one', async (name) => {
-  const shop = await createTestShop();
-  await shop.database.transact((transaction) =>
-    transaction.saveShift({ ...shop.state.openShifts[0]!, status: 'closed' }),
-  );
-  await renderSignedIn(shop);
-  await pressButton('Skip for now');
-  await pressButton(/^Espresso/);
-  await pressButton(name);
+test.each(['Charge €2.20', 'Cash'])(
+  '"%s" asks a manager with no shift to open one',
+  async (name) => {
+    const shop = await createTestShop();
+    await shop.database.transact((transaction) =>
+      transaction.saveShift({ ...shop.state.openShifts[0]!, status: 'closed' }),
+    );
+    await renderSignedIn(shop);
+    await pressButton('Skip for now');
+    await pressButton(/^Espresso/);
+    await pressButton(name);
 
-  expect(queryButton('Open shift')).toBeOnTheScreen();
-});
+    expect(queryButton('Open shift')).toBeOnTheScreen();
+  },
+);

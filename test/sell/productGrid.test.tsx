@@ -1,11 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { readStoredState } from '../payment/paymentScreenSupport';
-import { pressButton, pressDigits, renderSignedIn } from '../support/renderApp';
+import { readStoredState } from '../payments/paymentScreenSupport';
+import {
+  fillField,
+  pressButton,
+  pressDigits,
+  queryButton,
+  renderSignedIn,
+  selectOption,
+} from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
-import { chooseOption, queryButton, scanCode, updateProduct } from './sellSupport';
+import { scanCode, updateProduct } from './sellSupport';
 
-it('hides an inactive product', async () => {
+test('hides an inactive product', async () => {
   const shop = await createTestShop();
   await updateProduct(shop, 'Espresso', { active: false });
   await renderSignedIn(shop);
@@ -14,24 +21,24 @@ it('hides an inactive product', async () => {
   expect(queryButton(/^Espresso/)).toBeNull();
 });
 
-it('shows only the products of the chosen category', async () => {
+test('shows only the products of the chosen category', async () => {
   await renderSignedIn(await createTestShop());
-  await chooseOption('Bakery');
+  await selectOption('Bakery');
 
   expect(queryButton(/^Scone/)).toBeOnTheScreen();
   expect(queryButton(/^Espresso/)).toBeNull();
 });
 
-it('searches every category, whichever is chosen', async () => {
+test('searches every category, whichever is chosen', async () => {
   await renderSignedIn(await createTestShop());
-  await chooseOption('Coffee');
-  fireEvent.changeText(screen.getByLabelText('Name or SKU'), 'CREME');
+  await selectOption('Coffee');
+  await fillField('Name or SKU', 'CREME');
 
   await waitFor(() => expect(queryButton(/^Crème brûlée tart/)).toBeOnTheScreen());
   expect(queryButton(/^Espresso/)).toBeNull();
 });
 
-it('adds each scanned SKU and clears the field', async () => {
+test('adds each scanned SKU and clears the field', async () => {
   await renderSignedIn(await createTestShop());
   await scanCode('1002');
   await scanCode('1002');
@@ -40,14 +47,14 @@ it('adds each scanned SKU and clears the field', async () => {
   expect(screen.getByLabelText('Name or SKU')).toHaveDisplayValue('');
 });
 
-it('reports an unknown SKU', async () => {
+test('reports an unknown SKU', async () => {
   await renderSignedIn(await createTestShop());
   await scanCode('100');
 
   expect(screen.getByText('No product has the SKU “100”. Nothing was added.')).toBeOnTheScreen();
 });
 
-it('refuses the SKU of an inactive product', async () => {
+test('refuses the SKU of an inactive product', async () => {
   const shop = await createTestShop();
   await updateProduct(shop, 'Espresso', { active: false });
   await renderSignedIn(shop);
@@ -56,7 +63,7 @@ it('refuses the SKU of an inactive product', async () => {
   expect(screen.getByText('Espresso isn’t on sale. Nothing was added.')).toBeOnTheScreen();
 });
 
-it('asks for the price of an open-price product', async () => {
+test('asks for the price of an open-price product', async () => {
   const shop = await createTestShop();
   await updateProduct(shop, 'Espresso', { isOpenPrice: true });
   await renderSignedIn(shop);
@@ -67,7 +74,7 @@ it('asks for the price of an open-price product', async () => {
   expect(queryButton('Charge €1.75')).toBeEnabled();
 });
 
-it('plays haptic feedback when a product is added', async () => {
+test('plays haptic feedback when a product is added', async () => {
   const shop = await createTestShop();
   await renderSignedIn(shop);
   const previousCount = shop.platform.haptics.played.length;
@@ -76,7 +83,7 @@ it('plays haptic feedback when a product is added', async () => {
   expect(shop.platform.haptics.played.slice(previousCount)).toEqual(['selection']);
 });
 
-it('reports a failed write and keeps the item in the cart', async () => {
+test('reports a failed write and keeps the item in the cart', async () => {
   const shop = await createTestShop();
   await renderSignedIn(shop);
   shop.platform.keyValueStore.shouldFailWrites = true;
@@ -86,7 +93,7 @@ it('reports a failed write and keeps the item in the cart', async () => {
   expect(queryButton('Charge €2.20')).toBeOnTheScreen();
 });
 
-it('lets a cashier sell an amount when the catalogue is empty', async () => {
+test('lets a cashier sell an amount when the catalogue is empty', async () => {
   await renderSignedIn(await createTestShop({ productCount: 0 }), 'tom');
   await pressDigits('450');
   await pressButton('Add to sale');
@@ -95,11 +102,11 @@ it('lets a cashier sell an amount when the catalogue is empty', async () => {
   expect(queryButton('Add your first product')).toBeNull();
 });
 
-it('applies the chosen tax rate to an amount when the catalogue is empty', async () => {
+test('applies the chosen tax rate to an amount when the catalogue is empty', async () => {
   const shop = await createTestShop({ productCount: 0 });
   await renderSignedIn(shop, 'tom');
   await pressDigits('450');
-  await chooseOption('No tax');
+  await selectOption('No tax');
   await pressButton('Add to sale');
 
   expect((await readStoredState(shop)).cart?.lines).toMatchObject([{ taxRatePct: 0 }]);

@@ -22,7 +22,7 @@ const CATALOGUE = [
 ];
 
 describe('searchProducts', () => {
-  it.each([
+  test.each([
     ['ignores case and accents in a name', 'CREME brulee', ['Crème brûlée']],
     ['ignores accents in the query', 'flât', ['Flat white']],
     ['matches part of a SKU', 'ab-0', ['Crème brûlée']],
@@ -34,11 +34,11 @@ describe('searchProducts', () => {
     expect(searchProducts(CATALOGUE, query).map(({ name }) => name)).toEqual(expectedNames);
   });
 
-  it('returns the catalogue for a blank query', () => {
+  test('returns the catalogue for a blank query', () => {
     expect(searchProducts(CATALOGUE, '  ')).toBe(CATALOGUE);
   });
 
-  it('indexes a catalogue once for all its searches', () => {
+  test('indexes a catalogue once for all its searches', () => {
     const product = createProduct('Scone', null);
     const readName = jest.fn(() => 'Scone');
     const catalogue = [Object.defineProperty(product, 'name', { get: readName })];
@@ -48,18 +48,18 @@ describe('searchProducts', () => {
     expect(readName).toHaveBeenCalledTimes(1);
   });
 
-  it('finds a product that was added after an earlier search', () => {
+  test('finds a product that was added after an earlier search', () => {
     searchProducts(CATALOGUE, 'scone');
     expect(searchProducts([...CATALOGUE, createProduct('Scone', null)], 'scone')).toHaveLength(1);
   });
 });
 
 describe('findProductBySku', () => {
-  it('ignores case and surrounding spaces', () => {
+  test('ignores case and surrounding spaces', () => {
     expect(findProductBySku(CATALOGUE, ' ab-007 ')?.name).toBe('Crème brûlée');
   });
 
-  it('treats leading zeros as significant', () => {
+  test('treats leading zeros as significant', () => {
     expect(findProductBySku(CATALOGUE, '42')).toBeUndefined();
   });
 });

@@ -3,9 +3,8 @@ import type { ComponentType } from 'react';
 
 import { createRange } from '../../src/domain/collections';
 import { MAX_LINE_COUNT } from '../../src/domain/limits';
-import { pressButton, renderSignedIn } from '../support/renderApp';
+import { pressButton, queryButton, renderSignedIn } from '../support/renderApp';
 import { createTestShop } from '../support/TestShop';
-import { queryButton } from './sellSupport';
 
 const mockRenderedIds = new Set<string>();
 
@@ -31,7 +30,7 @@ jest.mock('../../src/screens/sell/CheckoutActions', () => mockProfiledModule('Ch
 /** The mocked viewport holds 18 rows of 4 tiles, and FlashList mounts a margin beyond it. */
 const MAX_MOUNTED_COUNT = 200;
 
-it('adding a product renders only its tile and the cart', async () => {
+test('adding a product renders only its tile and the cart', async () => {
   await renderSignedIn(await createTestShop());
   await pressButton(/^Espresso/);
   mockRenderedIds.clear();
@@ -40,7 +39,7 @@ it('adding a product renders only its tile and the cart', async () => {
   expect([...mockRenderedIds].sort()).toEqual(['CheckoutActions', 'Flat white']);
 });
 
-it('adding a product does not wait for storage', async () => {
+test('adding a product does not wait for storage', async () => {
   const shop = await createTestShop();
   await renderSignedIn(shop);
   jest.spyOn(shop.platform.keyValueStore, 'setMany').mockReturnValue(new Promise(() => {}));
@@ -50,7 +49,7 @@ it('adding a product does not wait for storage', async () => {
   expect(queryButton('Charge €5.60')).toBeOnTheScreen();
 });
 
-it('mounts a bounded number of tiles while scrolling through 10,000 products', async () => {
+test('mounts a bounded number of tiles while scrolling through 10,000 products', async () => {
   await renderSignedIn(await createTestShop({ productCount: 10_000 }));
   const listTiles = () => screen.getAllByLabelText(/, €\d/);
   expect(listTiles().length).toBeLessThan(MAX_MOUNTED_COUNT);
@@ -69,7 +68,7 @@ it('mounts a bounded number of tiles while scrolling through 10,000 products', a
   expect(listTiles().length).toBeLessThan(MAX_MOUNTED_COUNT);
 });
 
-it('mounts a bounded number of rows for a cart with the most lines allowed', async () => {
+test('mounts a bounded number of rows for a cart with the most lines allowed', async () => {
   const shop = await createTestShop();
   await Promise.all(createRange(0, MAX_LINE_COUNT).map(() => shop.addAmount(100)));
   await renderSignedIn(shop);

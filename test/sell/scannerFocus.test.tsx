@@ -25,7 +25,7 @@ async function finishSale() {
   await advanceTime(shop, 1_000);
 }
 
-it('focuses the search field for the next sale after a scan', async () => {
+test('focuses the search field for the next sale after a scan', async () => {
   await scanCode('1002');
 
   await finishSale();
@@ -33,7 +33,7 @@ it('focuses the search field for the next sale after a scan', async () => {
   expect(focusField).toHaveBeenCalledTimes(1);
 });
 
-it('leaves the field unfocused after a sale without a scan', async () => {
+test('leaves the field unfocused after a sale without a scan', async () => {
   await pressButton(/^Espresso/);
 
   await finishSale();
@@ -41,7 +41,7 @@ it('leaves the field unfocused after a sale without a scan', async () => {
   expect(focusField).not.toHaveBeenCalled();
 });
 
-it('leaves the field unfocused after a SKU typed on the soft keyboard', async () => {
+test('leaves the field unfocused after a SKU typed on the soft keyboard', async () => {
   showSoftKeyboard();
   await scanCode('1002');
 
@@ -50,7 +50,7 @@ it('leaves the field unfocused after a SKU typed on the soft keyboard', async ()
   expect(focusField).not.toHaveBeenCalled();
 });
 
-it('stops focusing the field once the soft keyboard returns', async () => {
+test('stops focusing the field once the soft keyboard returns', async () => {
   await scanCode('1002');
   showSoftKeyboard();
 

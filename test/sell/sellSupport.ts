@@ -13,14 +13,6 @@ export function updateProduct(shop: TestShop, name: string, fields: Partial<Prod
   );
 }
 
-export function queryButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
-}
-
-export function chooseOption(name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 /** Types `text` and presses Enter at once, as a barcode scanner does. */
 export function scanCode(text: string) {
   const field = screen.getByLabelText('Name or SKU');

@@ -8,7 +8,7 @@ import { closeShift, createShopWithFloat, getXReport, refundAmount } from './shi
 const PAY_OUT = { direction: 'out', amountMinor: 1200, reason: 'Milk' } as const;
 
 describe('expected cash', () => {
-  it('counts the cash applied, not the cash tendered', async () => {
+  test('counts the cash applied, not the cash tendered', async () => {
     const shop = await createShopWithFloat(10000);
     await shop.addAmount(1340);
     await shop.takeCash(2000);
@@ -16,7 +16,7 @@ describe('expected cash', () => {
     expect((await getXReport(shop)).drawer.expectedMinor).toBe(11340);
   });
 
-  it('counts only the cash part of a split sale', async () => {
+  test('counts only the cash part of a split sale', async () => {
     const shop = await createShopWithFloat(0);
     await shop.addAmount(2350);
     await shop.chargeCard({ kind: 'approve' }, 1500);
@@ -28,7 +28,7 @@ describe('expected cash', () => {
     });
   });
 
-  it('takes a refund from the current drawer and leaves the original shift unchanged', async () => {
+  test('takes a refund from the current drawer and leaves the original shift unchanged', async () => {
     const shop = await createShopWithFloat(5000);
     const sale = await shop.sellByCash(1500);
     await closeShift(shop);
@@ -41,7 +41,7 @@ describe('expected cash', () => {
     expect((await getXReport(shop)).drawer.expectedMinor).toBe(4300);
   });
 
-  it('gives a negative difference when the drawer is short', async () => {
+  test('gives a negative difference when the drawer is short', async () => {
     const shop = await createShopWithFloat(5000);
     for (const amountMinor of [500, 750, 1200]) await shop.sellByCard(amountMinor);
     await refundAmount(shop, await shop.sellByCash(900), 200);
@@ -56,7 +56,7 @@ describe('expected cash', () => {
     expect(report.closing?.differenceMinor).toBe(-50);
   });
 
-  it('adds cash paid in and subtracts cash paid out', async () => {
+  test('adds cash paid in and subtracts cash paid out', async () => {
     const { shifts } = (await createTestShop()).services;
     await shifts.recordCashMovement('1', PAY_OUT);
     await shifts.recordCashMovement('1', { direction: 'in', amountMinor: 500, reason: 'Change' });
@@ -66,7 +66,7 @@ describe('expected cash', () => {
 });
 
 describe('a cash movement', () => {
-  it.each([{ reason: '  ' }, { amountMinor: 0 }, { amountMinor: -100 }])(
+  test.each([{ reason: '  ' }, { amountMinor: 0 }, { amountMinor: -100 }])(
     'is rejected with %p',
     async (fields) => {
       const { shifts } = (await createTestShop()).services;
@@ -77,7 +77,7 @@ describe('a cash movement', () => {
     },
   );
 
-  it('is refused in a closed shift', async () => {
+  test('is refused in a closed shift', async () => {
     const shop = await createTestShop();
     await closeShift(shop);
 
@@ -86,7 +86,7 @@ describe('a cash movement', () => {
     });
   });
 
-  it('is refused at a count that keeps the closed shift under 128 KB', async () => {
+  test('is refused at a count that keeps the closed shift under 128 KB', async () => {
     const shop = await createTestShop();
     const movement = { ...PAY_OUT, reason: '牛'.repeat(MAX_REASON_LENGTH) };
     for (let count = 0; count < MAX_CASH_MOVEMENT_COUNT; count += 1)

@@ -11,20 +11,20 @@ import {
 } from './shiftActions';
 
 describe('a Z-report', () => {
-  it('takes the next number', async () => {
+  test('takes the next number', async () => {
     const shop = await createShopWithFloat(0);
 
     expect((await closeShift(shop)).closing?.zReportNo).toBe(2);
   });
 
-  it('has the same content as the last X-report', async () => {
+  test('has the same content as the last X-report', async () => {
     const shop = await createTestShop({ saleCount: 20 });
     const xReport = await getXReport(shop);
 
     expect({ ...(await closeShift(shop)), closing: null }).toEqual(xReport);
   });
 
-  it('is unchanged by a rename, a refund and a restart', async () => {
+  test('is unchanged by a rename, a refund and a restart', async () => {
     const shop = await createTestShop();
     const sale = await shop.sellByCash(900);
     const zReport = await closeShift(shop);
@@ -42,7 +42,7 @@ describe('a Z-report', () => {
     expect(await shop.services.shifts.getReport('1')).toEqual(zReport);
   });
 
-  it('lists a pending card refund', async () => {
+  test('lists a pending card refund', async () => {
     const shop = await createTestShop();
     const sale = await shop.sellByCard(500);
     shop.terminal.configure({ nextRefundOutcome: 'stay_pending' });
@@ -53,7 +53,7 @@ describe('a Z-report', () => {
     ]);
   });
 
-  it('lists the money taken on an unfinished sale', async () => {
+  test('lists the money taken on an unfinished sale', async () => {
     const shop = await createTestShop();
     await shop.addAmount(2000);
     await shop.chargeCard({ kind: 'approve' }, 1500);
@@ -63,7 +63,7 @@ describe('a Z-report', () => {
     ]);
   });
 
-  it('keeps an overpayment out of gross and lists it as owed', async () => {
+  test('keeps an overpayment out of gross and lists it as owed', async () => {
     const shop = await createTestShop();
     await shop.addAmount(500);
     await shop.chargeCard({ kind: 'approve', amountMinor: 600 });
@@ -76,7 +76,7 @@ describe('a Z-report', () => {
 });
 
 describe('closing a shift', () => {
-  it('issues one Z-report for a double press', async () => {
+  test('issues one Z-report for a double press', async () => {
     const shop = await createTestShop();
 
     await Promise.allSettled([closeShift(shop), closeShift(shop)]);
@@ -84,7 +84,7 @@ describe('closing a shift', () => {
     expect(shop.state.business?.nextZReportNo).toBe(2);
   });
 
-  it('is refused when the figures changed after the user saw them', async () => {
+  test('is refused when the figures changed after the user saw them', async () => {
     const shop = await createTestShop();
     const reviewedFigures = getClosingFigures(await getXReport(shop));
     await shop.sellByCash(300);
@@ -95,7 +95,7 @@ describe('closing a shift', () => {
     expect(shop.state.openShifts).toHaveLength(1);
   });
 
-  it('uses no Z-report number when the write fails', async () => {
+  test('uses no Z-report number when the write fails', async () => {
     const shop = await createTestShop();
     shop.platform.keyValueStore.shouldFailWrites = true;
     await expect(closeShift(shop)).rejects.toMatchObject({ code: 'storage_failure' });
@@ -104,7 +104,7 @@ describe('closing a shift', () => {
     expect((await closeShift(shop)).closing?.zReportNo).toBe(1);
   });
 
-  it('reads as many keys with a long history as with a short one', async () => {
+  test('reads as many keys with a long history as with a short one', async () => {
     async function countReadKeys(saleCount: number) {
       const shop = await createTestShop({ saleCount, salesPerDay: 10 });
       const getMany = jest.spyOn(shop.platform.keyValueStore, 'getMany');
@@ -115,7 +115,7 @@ describe('closing a shift', () => {
     expect(await countReadKeys(600)).toBe(await countReadKeys(60));
   });
 
-  it('calls for a backup only after more than a week without one', async () => {
+  test('calls for a backup only after more than a week without one', async () => {
     const business = (await createTestShop()).state.business!;
     const weekEndMs = Date.parse(business.createdAt) + 7 * DAY_MS;
     const backedUpBusiness = { ...business, lastBackupAt: new Date(weekEndMs).toISOString() };
@@ -127,7 +127,7 @@ describe('closing a shift', () => {
 });
 
 describe('with an unresolved payment', () => {
-  it('a cashier cannot close the shift', async () => {
+  test('a cashier cannot close the shift', async () => {
     const shop = await createTestShop();
     await createUnresolvedPayment(shop, 870);
     shop.signIn('tom');
@@ -135,7 +135,7 @@ describe('with an unresolved payment', () => {
     await expect(closeShift(shop)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('a manager closes the shift and the Z-report lists the payment', async () => {
+  test('a manager closes the shift and the Z-report lists the payment', async () => {
     const shop = await createTestShop();
     await createUnresolvedPayment(shop, 870);
 
@@ -144,7 +144,7 @@ describe('with an unresolved payment', () => {
     ]);
   });
 
-  it('an abandoned payment is listed and does not stop a cashier', async () => {
+  test('an abandoned payment is listed and does not stop a cashier', async () => {
     const shop = await createTestShop();
     const sale = await createUnresolvedPayment(shop, 870);
     await shop.clock.advanceBy(15 * MINUTE_MS);
@@ -156,7 +156,7 @@ describe('with an unresolved payment', () => {
     ]);
   });
 
-  it('an abandoned payment is no longer listed once its checkout has closed', async () => {
+  test('an abandoned payment is no longer listed once its checkout has closed', async () => {
     const shop = await createTestShop();
     await shop.addAmount(870);
     const sale = await shop.chargeCard({ kind: 'drop_network', isHeld: true });
@@ -170,7 +170,7 @@ describe('with an unresolved payment', () => {
     expect((await closeShift(shop)).outstandingItems).toEqual([]);
   });
 
-  it('closing looks the payment up first', async () => {
+  test('closing looks the payment up first', async () => {
     const shop = await createTestShop();
     await createUnresolvedPayment(shop, 870);
     shop.terminal.setNetworkAvailable(true);
@@ -192,7 +192,7 @@ describe('an approval after its shift closed', () => {
     return shop;
   }
 
-  it('joins the next X-report and Z-report', async () => {
+  test('joins the next X-report and Z-report', async () => {
     const shop = await createShopWithLateApproval();
     const expected = {
       totals: { sales: { amountMinor: 870 }, paymentsByMethod: { card: { amountMinor: 870 } } },
@@ -203,7 +203,7 @@ describe('an approval after its shift closed', () => {
     expect(await closeShift(shop)).toMatchObject(expected);
   });
 
-  it('is in no later Z-report', async () => {
+  test('is in no later Z-report', async () => {
     const shop = await createShopWithLateApproval();
     await closeShift(shop);
     await shop.services.shifts.openShift(0);

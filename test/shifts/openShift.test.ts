@@ -2,14 +2,14 @@ import { createTestShop } from '../support/TestShop';
 import { closeShift, createShopWithFloat, getXReport } from './shiftActions';
 
 describe('opening a shift', () => {
-  it('stores the float and puts the user in the shift', async () => {
+  test('stores the float and puts the user in the shift', async () => {
     const shop = await createShopWithFloat(5000);
 
     expect(shop.state.openShifts).toMatchObject([{ id: '2', openingCashMinor: 5000 }]);
     expect(shop.state.session).toEqual({ staffId: 'maya', shiftId: '2' });
   });
 
-  it('opens one shift for a double press', async () => {
+  test('opens one shift for a double press', async () => {
     const shop = await createTestShop();
     await closeShift(shop);
 
@@ -18,7 +18,7 @@ describe('opening a shift', () => {
     expect(shop.state.openShifts).toHaveLength(1);
   });
 
-  it.each([-1, 1.5, Number.NaN])('rejects a float of %p', async (openingCashMinor) => {
+  test.each([-1, 1.5, Number.NaN])('rejects a float of %p', async (openingCashMinor) => {
     const shop = await createTestShop();
 
     await expect(shop.services.shifts.openShift(openingCashMinor)).rejects.toMatchObject({
@@ -26,7 +26,7 @@ describe('opening a shift', () => {
     });
   });
 
-  it('leaves the user without a shift when the write fails', async () => {
+  test('leaves the user without a shift when the write fails', async () => {
     const shop = await createTestShop();
     await closeShift(shop);
     shop.platform.keyValueStore.shouldFailWrites = true;
@@ -39,7 +39,7 @@ describe('opening a shift', () => {
 });
 
 describe('joining a shift', () => {
-  it('shares the drawer and credits each sale to its own cashier', async () => {
+  test('shares the drawer and credits each sale to its own cashier', async () => {
     const shop = await createShopWithFloat(0);
     await shop.sellByCash(300);
     shop.signIn('tom');
@@ -56,7 +56,7 @@ describe('joining a shift', () => {
     });
   });
 
-  it('refuses a closed shift', async () => {
+  test('refuses a closed shift', async () => {
     const shop = await createTestShop();
     await closeShift(shop);
 

@@ -20,14 +20,14 @@ async function loseCardPayment(shop: TestShop, amountMinor: number) {
 }
 
 describe('reconciliation', () => {
-  it('matches a day of card payments on two terminals', async () => {
+  test('matches a day of card payments on two terminals', async () => {
     const shop = await createTestShop({ saleCount: 100 });
     await shop.sellByCard(500);
 
     expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
   });
 
-  it('reports a card payment that a power loss dropped from storage', async () => {
+  test('reports a card payment that a power loss dropped from storage', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     await loseCardPayment(shop, 1250);
@@ -38,7 +38,7 @@ describe('reconciliation', () => {
     });
   });
 
-  it('does not repeat a lost payment that the previous Z-report lists', async () => {
+  test('does not repeat a lost payment that the previous Z-report lists', async () => {
     const shop = await createTestShop();
     await loseCardPayment(shop, 1250);
     await closeShift(shop);
@@ -47,7 +47,7 @@ describe('reconciliation', () => {
     expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
   });
 
-  it('reports a second lost payment of the same amount', async () => {
+  test('reports a second lost payment of the same amount', async () => {
     const shop = await createTestShop();
     await loseCardPayment(shop, 1250);
     await closeShift(shop);
@@ -57,7 +57,7 @@ describe('reconciliation', () => {
     expect((await closeAndGetReconciliation(shop))?.differenceCount).toBe(1);
   });
 
-  it('reports a payment that the provider does not have', async () => {
+  test('reports a payment that the provider does not have', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     shop.terminal.resetState();
@@ -67,7 +67,7 @@ describe('reconciliation', () => {
     });
   });
 
-  it('reports a payment that the provider has for another amount', async () => {
+  test('reports a payment that the provider has for another amount', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     const [charge] = shop.terminal.listCharges();
@@ -79,7 +79,7 @@ describe('reconciliation', () => {
     });
   });
 
-  it('matches a recorded amount that differs from the amount requested', async () => {
+  test('matches a recorded amount that differs from the amount requested', async () => {
     const shop = await createTestShop();
     await shop.addAmount(500);
     await shop.chargeCard({ kind: 'approve', amountMinor: 600 });
@@ -87,7 +87,7 @@ describe('reconciliation', () => {
     expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
   });
 
-  it('matches a payment that the search omits', async () => {
+  test('matches a payment that the search omits', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     jest.spyOn(shop.terminal, 'listCheckouts').mockResolvedValue({ ok: true, value: [] });
@@ -95,7 +95,7 @@ describe('reconciliation', () => {
     expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
   });
 
-  it('ignores the payments of another shift on the same terminal', async () => {
+  test('ignores the payments of another shift on the same terminal', async () => {
     const shop = await createShopWithFloat(0);
     shop.signIn('tom');
     await shop.services.shifts.openShift(0);
@@ -105,7 +105,7 @@ describe('reconciliation', () => {
     expect(await closeAndGetReconciliation(shop)).toEqual(MATCH);
   });
 
-  it('is omitted for a shop that has no terminal', async () => {
+  test('is omitted for a shop that has no terminal', async () => {
     const shop = await createTestShop();
     await shop.database.transact((transaction) => transaction.saveRecords({ terminals: [] }));
 
@@ -114,7 +114,7 @@ describe('reconciliation', () => {
 });
 
 describe('a shift closes unchecked', () => {
-  it('while offline', async () => {
+  test('while offline', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     shop.setOnline(false);
@@ -122,14 +122,14 @@ describe('a shift closes unchecked', () => {
     expect(await closeAndGetReconciliation(shop)).toEqual({ ...MATCH, uncheckedReason: 'offline' });
   });
 
-  it('when the account was revoked', async () => {
+  test('when the account was revoked', async () => {
     const shop = await createTestShop();
     shop.terminal.revokeAccount();
 
     expect((await closeAndGetReconciliation(shop))?.uncheckedReason).toBe('account_unlinked');
   });
 
-  it('when the provider never answers', async () => {
+  test('when the provider never answers', async () => {
     const shop = await createTestShop();
     jest.spyOn(shop.terminal, 'listCheckouts').mockReturnValue(new Promise(() => {}));
 
@@ -139,7 +139,7 @@ describe('a shift closes unchecked', () => {
     expect((await reconciliation)?.uncheckedReason).toBe('no_answer');
   });
 
-  it('when it is older than the provider’s records', async () => {
+  test('when it is older than the provider’s records', async () => {
     const shop = await createTestShop();
     await shop.sellByCard(500);
     shop.terminal.resetState();

@@ -11,13 +11,13 @@ describe('a cashier who is not in a shift', () => {
     return shop.services.shifts;
   }
 
-  it('cannot read its report', async () => {
+  test('cannot read its report', async () => {
     const shifts = await createCashierService();
 
     await expect(shifts.getReport('2')).rejects.toMatchObject(forbidden);
   });
 
-  it('cannot pay cash out of it', async () => {
+  test('cannot pay cash out of it', async () => {
     const shifts = await createCashierService();
 
     await expect(
@@ -25,7 +25,7 @@ describe('a cashier who is not in a shift', () => {
     ).rejects.toMatchObject(forbidden);
   });
 
-  it('cannot close it', async () => {
+  test('cannot close it', async () => {
     const shifts = await createCashierService();
 
     await expect(
@@ -34,7 +34,7 @@ describe('a cashier who is not in a shift', () => {
   });
 });
 
-it('lets a manager close a cashier’s shift and stay in their own', async () => {
+test('lets a manager close a cashier’s shift and stay in their own', async () => {
   const shop = await createShopWithFloat(0);
   shop.signIn('tom');
   const { id: shiftId } = await shop.services.shifts.openShift(0);
@@ -48,7 +48,7 @@ it('lets a manager close a cashier’s shift and stay in their own', async () =>
 });
 
 describe('the list of closed shifts', () => {
-  it('shows a cashier only their own', async () => {
+  test('shows a cashier only their own', async () => {
     const shop = await createShopWithFloat(0);
     await closeShift(shop);
     shop.signIn('tom');
@@ -58,7 +58,7 @@ describe('the list of closed shifts', () => {
     expect(page.shifts.map(({ id }) => id)).toEqual(['1']);
   });
 
-  it('pages through every Z-report once, newest first', async () => {
+  test('pages through every Z-report once, newest first', async () => {
     const shop = await createTestShop({ saleCount: 200, salesPerDay: 2 });
     const firstPage = await shop.services.shifts.listClosedShifts(null);
     const lastPage = await shop.services.shifts.listClosedShifts(firstPage.nextCursor);

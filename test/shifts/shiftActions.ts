@@ -1,5 +1,6 @@
 import type { Sale } from '../../src/domain/sale';
 import { getClosingFigures } from '../../src/domain/shiftReport';
+import { refundSale } from '../refunds/refundSupport';
 import { createTestShop, type TestShop } from '../support/TestShop';
 
 function getShiftId(shop: TestShop) {
@@ -31,12 +32,7 @@ export async function createShopWithFloat(openingCashMinor: number) {
 }
 
 export function refundAmount(shop: TestShop, sale: Sale, amountMinor: number) {
-  return shop.services.refunds.refundSale({
-    saleId: sale.id,
-    selection: { mode: 'amount', amountMinor },
-    reason: 'Wrong order',
-    expectedRefundableMinor: sale.totalMinor,
-  });
+  return refundSale(shop, sale, { selection: { mode: 'amount', amountMinor } });
 }
 
 /** Leaves the shop offline, with a card payment that the provider approves but cannot report. */

@@ -32,7 +32,7 @@ async function failBackgroundRead(buttonName: string, fieldLabel: string) {
 }
 
 describe('after a failed background read', () => {
-  it.each([
+  test.each([
     ['Close shift', 'Counted cash'],
     ['Cash in / out', 'Amount'],
   ])('%s keeps what was typed', async (buttonName, fieldLabel) => {
@@ -41,7 +41,7 @@ describe('after a failed background read', () => {
     expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('€12.34');
   });
 
-  it('a successful retry removes the warning', async () => {
+  test('a successful retry removes the warning', async () => {
     (await failBackgroundRead('Close shift', 'Counted cash')).mockRestore();
     await pressButton('Try again');
 

@@ -9,7 +9,7 @@ function renderLines(report: ShiftReport) {
 }
 
 describe('the shift printout', () => {
-  it('states the sales, tax and drawer of a closed shift', async () => {
+  test('states the sales, tax and drawer of a closed shift', async () => {
     const shop = await createTestShop();
     await shop.addAmount(1210);
     await shop.chargeCard({ kind: 'approve', card: { cardBrand: 'visa' } });
@@ -35,7 +35,7 @@ describe('the shift printout', () => {
     );
   });
 
-  it('adds up the tax of several rates', async () => {
+  test('adds up the tax of several rates', async () => {
     const shop = await createTestShop();
     await shop.addAmount(1210, 21);
     await shop.addAmount(1100, 10);
@@ -44,7 +44,7 @@ describe('the shift printout', () => {
     expect(renderLines(await getXReport(shop))).toContain('Total tax: €3.10');
   });
 
-  it('accounts for a sale that one shift began and the next finished', async () => {
+  test('accounts for a sale that one shift began and the next finished', async () => {
     const shop = await createTestShop();
     await shop.addAmount(1000);
     await shop.takeCash(400);
@@ -56,13 +56,13 @@ describe('the shift printout', () => {
     expect(renderLines(await closeShift(shop))).toContain('Taken in another shift: €4.00');
   });
 
-  it('says that an X-report can still change', async () => {
+  test('says that an X-report can still change', async () => {
     const lines = renderLines(await getXReport(await createTestShop()));
 
     expect(lines.at(-1)).toBe('The shift is still open. These figures can change.');
   });
 
-  it('names what was unresolved and unchecked', async () => {
+  test('names what was unresolved and unchecked', async () => {
     const shop = await createTestShop();
     await createUnresolvedPayment(shop, 870);
 

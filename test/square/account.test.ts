@@ -17,15 +17,15 @@ describe('configuration', () => {
     redirectUrl: 'https://tillway.example/oauth/callback/',
   };
 
-  it('accepts complete values', () => {
+  test('accepts complete values', () => {
     expect(parseSquareConfiguration(values)).toEqual({ ...values, sandboxDeviceId: null });
   });
 
-  it.each([undefined, '', ' '])('is absent when applicationId is %p', (applicationId) => {
+  test.each([undefined, '', ' '])('is absent when applicationId is %p', (applicationId) => {
     expect(parseSquareConfiguration({ ...values, applicationId })).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['redirectUrl', 'http://tillway.example/'],
     ['redirectUrl', undefined],
     ['environment', 'live'],
@@ -35,7 +35,7 @@ describe('configuration', () => {
     expect(() => parseSquareConfiguration({ ...values, [name]: value })).toThrow(name);
   });
 
-  it('rejects calls without a request when it is absent', async () => {
+  test('rejects calls without a request when it is absent', async () => {
     const { createService, mock } = createHarness();
     const service = createService({ configuration: null });
 
@@ -45,7 +45,7 @@ describe('configuration', () => {
     expect(mock.requests).toEqual([]);
   });
 
-  it('pairs the sandbox test device without a terminal', async () => {
+  test('pairs the sandbox test device without a terminal', async () => {
     const { createService, mock } = await createLinkedHarness();
     const service = createService({
       configuration: {
@@ -65,19 +65,19 @@ describe('configuration', () => {
 });
 
 describe('authorisation', () => {
-  it('returns the merchant', async () => {
+  test('returns the merchant', async () => {
     const link = getValue(await createHarness().service.authoriseAccount(ANY_ACCOUNT));
 
     expect(link).toEqual({ accountRef: MERCHANT_ID, accountName: 'Corner Café' });
   });
 
-  it('keeps the link across a restart', async () => {
+  test('keeps the link across a restart', async () => {
     const { createService } = await createLinkedHarness();
 
     expect((await createService().listLocations()).ok).toBe(true);
   });
 
-  it('links the account when its name cannot be read', async () => {
+  test('links the account when its name cannot be read', async () => {
     const { service, mock } = createHarness();
     mock.injectFault('getMerchant', { type: 'lose_request' });
 
@@ -86,7 +86,7 @@ describe('authorisation', () => {
     );
   });
 
-  it.each(['deny', 'close_browser'] as const)('is cancelled by the action %s', async (action) => {
+  test.each(['deny', 'close_browser'] as const)('is cancelled by the action %s', async (action) => {
     const { service, mock } = createHarness();
     mock.oauth.sellerAction = action;
 
@@ -95,7 +95,7 @@ describe('authorisation', () => {
     );
   });
 
-  it('does not exchange a code that arrives with the wrong state', async () => {
+  test('does not exchange a code that arrives with the wrong state', async () => {
     const { createService, mock } = createHarness();
     const openAuthSession = async (url: string) =>
       mock.oauth.visitAuthorisationPage(url.replace('state=', 'state=other'));
@@ -108,14 +108,14 @@ describe('authorisation', () => {
     expect(mock.requests).toEqual([]);
   });
 
-  it('is refused when the verifier does not match the challenge', async () => {
+  test('is refused when the verifier does not match the challenge', async () => {
     const crypto = { ...nodeCrypto, hashSha256: () => nodeCrypto.hashSha256('other') };
     const service = createHarness().createService({ crypto });
 
     expect(getError(await service.authoriseAccount(ANY_ACCOUNT)).code).toBe('refused');
   });
 
-  it.each(['v1', 'v2'] as const)('is refused for an expired code (%s error)', async (format) => {
+  test.each(['v1', 'v2'] as const)('is refused for an expired code (%s error)', async (format) => {
     const { createService, mock, clock } = createHarness();
     mock.oauth.tokenErrorFormat = format;
     const openAuthSession = async (url: string) => {
@@ -131,7 +131,7 @@ describe('authorisation', () => {
     expect(getError(result)).toMatchObject({ kind: 'rejected', code: 'refused' });
   });
 
-  it('is refused for a used code', async () => {
+  test('is refused for a used code', async () => {
     const { createService, mock } = createHarness();
     const crypto = { ...nodeCrypto, getRandomBytes: (count: number) => new Uint8Array(count) };
     let firstCallbackUrl: string | null = null;
@@ -143,14 +143,14 @@ describe('authorisation', () => {
     expect(getError(await service.authoriseAccount(ANY_ACCOUNT)).code).toBe('refused');
   });
 
-  it('is refused when the browser cannot open', async () => {
+  test('is refused when the browser cannot open', async () => {
     const openAuthSession = () => Promise.reject(new Error('No browser is installed.'));
     const service = createHarness().createService({ authBrowser: { openAuthSession } });
 
     expect(getError(await service.authoriseAccount(ANY_ACCOUNT)).code).toBe('refused');
   });
 
-  it('keeps the previous account when the new tokens cannot be stored', async () => {
+  test('keeps the previous account when the new tokens cannot be stored', async () => {
     const { service, mock, secureStorage } = await createLinkedHarness();
     mock.oauth.signedInMerchantId = 'MERCHANT_OTHER';
     jest.spyOn(secureStorage, 'setItem').mockRejectedValueOnce(new Error('Keychain is locked.'));
@@ -159,7 +159,7 @@ describe('authorisation', () => {
     expect(getValue(await service.listLocations())).toMatchObject([{ id: LOCATION_ID }]);
   });
 
-  it('asks for a relink when a scope was not granted', async () => {
+  test('asks for a relink when a scope was not granted', async () => {
     const { service, mock } = createHarness();
     mock.oauth.withheldScopes = ['PAYMENTS_WRITE'];
     await service.authoriseAccount(ANY_ACCOUNT);
@@ -167,7 +167,7 @@ describe('authorisation', () => {
     expect(getError(await service.createCheckout(CHECKOUT_REQUEST)).code).toBe('unauthorised');
   });
 
-  it('does not ask for a relink when Square has disabled the application', async () => {
+  test('does not ask for a relink when Square has disabled the application', async () => {
     const { service, mock } = await createLinkedHarness();
     const response = createErrorResponse(401, 'CLIENT_DISABLED', {
       category: 'AUTHENTICATION_ERROR',
@@ -177,7 +177,7 @@ describe('authorisation', () => {
     expect(getError(await service.listLocations()).code).toBe('refused');
   });
 
-  it('does not ask for a relink when secure storage cannot be read', async () => {
+  test('does not ask for a relink when secure storage cannot be read', async () => {
     const { createService, secureStorage } = await createLinkedHarness();
     const service = createService();
     jest.spyOn(secureStorage, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked.'));
@@ -188,7 +188,7 @@ describe('authorisation', () => {
 });
 
 describe('locations and terminals', () => {
-  it('lists only active locations that can take cards', async () => {
+  test('lists only active locations that can take cards', async () => {
     const { service, mock } = await createLinkedHarness();
     mock.addLocation({ id: 'CLOSED', name: 'Closed', status: 'INACTIVE' });
     mock.addLocation({ id: 'OFFICE', name: 'Office', capabilities: ['AUTOMATIC_TRANSFERS'] });
@@ -198,7 +198,7 @@ describe('locations and terminals', () => {
     ]);
   });
 
-  it('reports the same device id when a terminal is paired twice', async () => {
+  test('reports the same device id when a terminal is paired twice', async () => {
     const { service, mock } = await createLinkedHarness();
     const pairTerminal = async () => {
       const code = getValue(await service.createPairingCode(PAIRING_REQUEST));
@@ -210,7 +210,7 @@ describe('locations and terminals', () => {
     expect([await pairTerminal(), await pairTerminal()]).toEqual([expected, expected]);
   });
 
-  it('takes the lifetime of a code from Square when the device clock is wrong', async () => {
+  test('takes the lifetime of a code from Square when the device clock is wrong', async () => {
     const { service, clock } = await createLinkedHarness();
     clock.setEpochMs(clock.getEpochMs() + DAY_MS);
 
@@ -219,7 +219,7 @@ describe('locations and terminals', () => {
     );
   });
 
-  it('asks for a new pairing when the terminal has signed out', async () => {
+  test('asks for a new pairing when the terminal has signed out', async () => {
     const { service, mock } = await createLinkedHarness();
     mock.devices.signOutDevice(CHECKOUT_REQUEST.terminalId);
 
@@ -228,7 +228,7 @@ describe('locations and terminals', () => {
     );
   });
 
-  it.each([
+  test.each([
     [DEVICE_IDS[0], 'online'],
     [DEVICE_IDS[1], 'offline'],
     ['SERIAL_UNLISTED', 'unknown'],

@@ -10,7 +10,7 @@ const SECOND_CHECKOUT = { idempotencyKey: 'checkout-key-2', paymentId: 'payment-
 const DECLINE = { type: 'decline', code: 'INSUFFICIENT_FUNDS' } as const;
 
 describe('approval', () => {
-  it('records only the permitted card fields', async () => {
+  test('records only the permitted card fields', async () => {
     const { takePayment } = await createLinkedHarness();
 
     expect((await takePayment({ source: 'chip' })).card).toEqual({
@@ -24,7 +24,7 @@ describe('approval', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['swipe', 'amex', 'swipe'],
     ['contactless', 'visa', 'contactless'],
     ['apple_pay', 'visa', 'wallet'],
@@ -38,7 +38,7 @@ describe('approval', () => {
     expect((await takePayment({ source })).card).toMatchObject({ cardBrand, entryMode });
   });
 
-  it.each([
+  test.each([
     ['a tip', { tipMinor: 100 }, 600],
     ['a surcharge', { amountMinor: 508 }, 508],
     ['a partial authorisation', { amountMinor: 300 }, 300],
@@ -48,7 +48,7 @@ describe('approval', () => {
     expect((await takePayment(options)).amountMinor).toBe(expectedMinor);
   });
 
-  it('stays processing until the capture is visible', async () => {
+  test('stays processing until the capture is visible', async () => {
     const { playCheckout, readCheckout, clock } = await createLinkedHarness();
     const ref = await playCheckout({ type: 'approve', captureDelayMs: 4_000 });
     expect((await readCheckout(ref)).status).toBe('processing');
@@ -57,7 +57,7 @@ describe('approval', () => {
     expect((await readCheckout(ref)).status).toBe('approved');
   });
 
-  it('stays processing while payment_ids is absent', async () => {
+  test('stays processing while payment_ids is absent', async () => {
     const { playCheckout, readCheckout, clock } = await createLinkedHarness();
     const ref = await playCheckout({ type: 'approve', paymentIds: 'delayed' });
     expect((await readCheckout(ref)).status).toBe('processing');
@@ -66,14 +66,14 @@ describe('approval', () => {
     expect((await readCheckout(ref)).status).toBe('approved');
   });
 
-  it('finds the payment when payment_ids never lists it', async () => {
+  test('finds the payment when payment_ids never lists it', async () => {
     const { playCheckout, pollCheckout } = await createLinkedHarness();
     const ref = await playCheckout({ type: 'approve', paymentIds: 'only_nonexistent' });
 
     expect(await pollCheckout(ref)).toMatchObject({ approval: { amountMinor: 500 } });
   });
 
-  it('stays processing when an unreadable payment could cover a shortfall', async () => {
+  test('stays processing when an unreadable payment could cover a shortfall', async () => {
     const { playCheckout, readCheckout } = await createLinkedHarness();
     const ref = await playCheckout({
       type: 'approve',
@@ -84,7 +84,7 @@ describe('approval', () => {
     expect((await readCheckout(ref)).status).toBe('processing');
   });
 
-  it('is unknown when the payment lookup fails', async () => {
+  test('is unknown when the payment lookup fails', async () => {
     const { playCheckout, service, mock } = await createLinkedHarness();
     const ref = await playCheckout({ type: 'approve' });
     mock.injectFault('getPayment', { type: 'lose_request' });
@@ -92,7 +92,7 @@ describe('approval', () => {
     expect(getError(await service.getCheckout(ref)).kind).toBe('unknown');
   });
 
-  it('is unknown for a checkout status that Square adds later', async () => {
+  test('is unknown for a checkout status that Square adds later', async () => {
     const { startCheckout, service, mock } = await createLinkedHarness();
     const ref = await startCheckout();
     const checkout = { ...mock.getRecords().checkouts[0], status: 'SUSPENDED' };
@@ -105,7 +105,7 @@ describe('approval', () => {
 describe.each(BEHAVIOUR_VALUES.declineVisibility)(
   'a decline visible in %s',
   (declineVisibility) => {
-    it('leaves the checkout waiting, with the reason if Square reveals it', async () => {
+    test('leaves the checkout waiting, with the reason if Square reveals it', async () => {
       const { playCheckout, pollCheckout } = await createLinkedHarness({ declineVisibility });
 
       expect(await pollCheckout(await playCheckout(DECLINE))).toMatchObject({
@@ -114,14 +114,14 @@ describe.each(BEHAVIOUR_VALUES.declineVisibility)(
       });
     });
 
-    it('does not count towards a later approval', async () => {
+    test('does not count towards a later approval', async () => {
       const { playCheckout, readCheckout } = await createLinkedHarness({ declineVisibility });
       const ref = await playCheckout(DECLINE, { type: 'approve' });
 
       expect(await readCheckout(ref)).toMatchObject({ approval: { amountMinor: 500 } });
     });
 
-    it('ends closed when the buyer then cancels', async () => {
+    test('ends closed when the buyer then cancels', async () => {
       const { playCheckout, readCheckout } = await createLinkedHarness({ declineVisibility });
       const ref = await playCheckout(DECLINE, { type: 'buyer_cancel' });
 
@@ -131,7 +131,7 @@ describe.each(BEHAVIOUR_VALUES.declineVisibility)(
 );
 
 describe('decline detection', () => {
-  it('reports the latest of several declines across pages', async () => {
+  test('reports the latest of several declines across pages', async () => {
     const { playCheckout, pollCheckout, mock } = await createLinkedHarness();
     mock.setMaxPageSize(1);
     const ref = await playCheckout(DECLINE, { type: 'decline', code: 'GENERIC_DECLINE' });
@@ -144,7 +144,7 @@ describe('decline detection', () => {
     });
   });
 
-  it('ignores a decline on another terminal', async () => {
+  test('ignores a decline on another terminal', async () => {
     const { playCheckout, startCheckout, pollCheckout } = await createLinkedHarness();
     const ref = await startCheckout({ ...SECOND_CHECKOUT, terminalId: DEVICE_IDS[1] });
     await playCheckout(DECLINE);
@@ -152,7 +152,7 @@ describe('decline detection', () => {
     expect(await pollCheckout(ref)).toMatchObject({ latestDecline: null });
   });
 
-  it.each(['hang_request', 'server_error'] as const)(
+  test.each(['hang_request', 'server_error'] as const)(
     'does not affect polling on %s',
     async (type) => {
       const { startCheckout, pollCheckout, mock } = await createLinkedHarness();
@@ -163,7 +163,7 @@ describe('decline detection', () => {
     },
   );
 
-  it('lists payments at most once every 2 seconds', async () => {
+  test('lists payments at most once every 2 seconds', async () => {
     const { startCheckout, pollCheckout, mock } = await createLinkedHarness();
 
     await pollCheckout(await startCheckout());
@@ -173,14 +173,14 @@ describe('decline detection', () => {
 });
 
 describe('cancellation', () => {
-  it('closes a queued checkout at once', async () => {
+  test('closes a queued checkout at once', async () => {
     const { startCheckout, service, mock } = await createLinkedHarness();
     mock.terminal.scriptCheckout = () => [];
 
     expect(getValue(await service.cancelCheckout(await startCheckout())).status).toBe('closed');
   });
 
-  it('closes the checkout when only the cancel response is lost', async () => {
+  test('closes the checkout when only the cancel response is lost', async () => {
     const { startCheckout, service, mock, pollCheckout } = await createLinkedHarness();
     const ref = await startCheckout();
     mock.injectFault('cancelCheckout', { type: 'lose_response' });
@@ -189,14 +189,14 @@ describe('cancellation', () => {
     expect((await pollCheckout(ref)).status).toBe('closed');
   });
 
-  it('is unknown when the cancel request is lost', async () => {
+  test('is unknown when the cancel request is lost', async () => {
     const { startCheckout, service, mock } = await createLinkedHarness();
     mock.injectFault('cancelCheckout', { type: 'lose_request' });
 
     expect(getError(await service.cancelCheckout(await startCheckout())).kind).toBe('unknown');
   });
 
-  it('is unknown when a refused cancel cannot be looked up', async () => {
+  test('is unknown when a refused cancel cannot be looked up', async () => {
     const { playCheckout, service, mock } = await createLinkedHarness();
     const ref = await playCheckout({ type: 'approve' });
     mock.injectFault('getCheckout', { type: 'lose_request' });
@@ -206,7 +206,7 @@ describe('cancellation', () => {
 });
 
 describe('a second checkout on a busy terminal', () => {
-  it('stays queued until the first ends, if Square queues it', async () => {
+  test('stays queued until the first ends, if Square queues it', async () => {
     const harness = await createLinkedHarness({ busyDevice: 'stays_pending' });
     const firstRef = await harness.startCheckout();
     const secondRef = await harness.startCheckout(SECOND_CHECKOUT);
@@ -216,7 +216,7 @@ describe('a second checkout on a busy terminal', () => {
     expect((await harness.readCheckout(secondRef)).status).toBe('waiting');
   });
 
-  it('is rejected as busy, if Square refuses it', async () => {
+  test('is rejected as busy, if Square refuses it', async () => {
     const { startCheckout, service } = await createLinkedHarness({ busyDevice: 'rejects' });
     await startCheckout();
 
@@ -229,7 +229,7 @@ describe('a second checkout on a busy terminal', () => {
 describe('creation and search', () => {
   const query = { terminalId: CHECKOUT_REQUEST.terminalId, createdAfter: 0 };
 
-  it('is unknown when a key is reused with another amount', async () => {
+  test('is unknown when a key is reused with another amount', async () => {
     const { startCheckout, service } = await createLinkedHarness();
     await startCheckout();
 
@@ -238,7 +238,7 @@ describe('creation and search', () => {
     expect(getError(result).kind).toBe('unknown');
   });
 
-  it('explains a currency that the location does not use', async () => {
+  test('explains a currency that the location does not use', async () => {
     const { service } = await createLinkedHarness();
 
     const result = await service.createCheckout({ ...CHECKOUT_REQUEST, currency: 'GBP' });
@@ -246,7 +246,7 @@ describe('creation and search', () => {
     expect(getError(result).message).toContain('different currency');
   });
 
-  it('reads every page of checkouts older than a day', async () => {
+  test('reads every page of checkouts older than a day', async () => {
     const { startCheckout, service, mock, clock } = await createLinkedHarness();
     mock.setMaxPageSize(2);
     const paymentIds = ['a', 'b', 'c', 'd', 'e'];
@@ -259,7 +259,7 @@ describe('creation and search', () => {
     expect(summaries.map(({ paymentId }) => paymentId)).toEqual(paymentIds);
   });
 
-  it('returns no partial list when a later page fails', async () => {
+  test('returns no partial list when a later page fails', async () => {
     const { startCheckout, service, mock } = await createLinkedHarness();
     mock.setMaxPageSize(1);
     await startCheckout();
@@ -270,7 +270,7 @@ describe('creation and search', () => {
     expect(getError(await service.listCheckouts(query)).kind).toBe('unknown');
   });
 
-  it('lists a new checkout once the search index has it', async () => {
+  test('lists a new checkout once the search index has it', async () => {
     const { startCheckout, service, clock } = await createLinkedHarness({
       searchVisibility: 'delayed',
     });
@@ -281,7 +281,7 @@ describe('creation and search', () => {
     expect(getValue(await service.listCheckouts(query))).toHaveLength(1);
   });
 
-  it('reports not_found after the 30 days of retention', async () => {
+  test('reports not_found after the 30 days of retention', async () => {
     const { startCheckout, service, clock } = await createLinkedHarness();
     const ref = await startCheckout();
     await clock.advanceBy(30 * DAY_MS + CHECKOUT_DEADLINE_MS);

@@ -10,7 +10,7 @@ async function createPaidHarness() {
   return { ...harness, providerPaymentRef, sendRefund };
 }
 
-it.each([
+test.each([
   ['COMPLETED', 'completed', 200],
   ['PENDING', 'pending', 200],
   ['REJECTED', 'failed', 0],
@@ -28,14 +28,23 @@ it.each([
   },
 );
 
-it('reports the failed refund that accompanies an error', async () => {
+test('reports the failed refund that accompanies an error', async () => {
   const { sendRefund, mock } = await createPaidHarness();
   mock.payments.scriptRefund = () => 'decline_immediately';
 
   expect(getValue(await sendRefund()).status).toBe('failed');
 });
 
-it('explains the refusal of a 21st refund', async () => {
+test('rejects a refund above the amount of the payment', async () => {
+  const { sendRefund } = await createPaidHarness();
+
+  expect(getError(await sendRefund({ amountMinor: 501 }))).toMatchObject({
+    kind: 'rejected',
+    code: 'refund_amount_invalid',
+  });
+});
+
+test('explains the refusal of a 21st refund', async () => {
   const { sendRefund } = await createPaidHarness();
   for (let index = 0; index < 20; index += 1) {
     getValue(await sendRefund({ amountMinor: 1, idempotencyKey: `key-${index}` }));
@@ -47,7 +56,7 @@ it('explains the refusal of a 21st refund', async () => {
   });
 });
 
-it('rejects a refund of a payment older than a year', async () => {
+test('rejects a refund of a payment older than a year', async () => {
   const { sendRefund, service, clock } = await createPaidHarness();
   await clock.advanceBy(366 * DAY_MS);
   await service.authoriseAccount({ requiredAccountRef: null });
@@ -55,7 +64,7 @@ it('rejects a refund of a payment older than a year', async () => {
   expect(getError(await sendRefund()).code).toBe('refund_too_old');
 });
 
-it('rejects a refund that needs the card to be present', async () => {
+test('rejects a refund that needs the card to be present', async () => {
   const { service, takePayment } = await createLinkedHarness();
   const { providerPaymentRef } = await takePayment({ source: 'interac' });
 
@@ -64,7 +73,7 @@ it('rejects a refund that needs the card to be present', async () => {
   expect(getError(result).code).toBe('refund_needs_card');
 });
 
-it('shortens a long reason to the 192 characters that Square accepts', async () => {
+test('shortens a long reason to the 192 characters that Square accepts', async () => {
   const { sendRefund, mock } = await createPaidHarness();
 
   await sendRefund({ reason: '☕'.repeat(300) });
@@ -72,7 +81,7 @@ it('shortens a long reason to the 192 characters that Square accepts', async () 
   expect(mock.getRecords().refunds[0]?.reason).toBe('☕'.repeat(192));
 });
 
-it.each(['lose_request', 'lose_response'] as const)(
+test.each(['lose_request', 'lose_response'] as const)(
   'refunds once when resent after %s',
   async (type) => {
     const { sendRefund, mock } = await createPaidHarness();
@@ -84,14 +93,14 @@ it.each(['lose_request', 'lose_response'] as const)(
   },
 );
 
-it('is unknown when a key is reused with another amount', async () => {
+test('is unknown when a key is reused with another amount', async () => {
   const { sendRefund } = await createPaidHarness();
   await sendRefund();
 
   expect(getError(await sendRefund({ amountMinor: 100 })).kind).toBe('unknown');
 });
 
-it('does not send an empty payment id, which would list every payment', async () => {
+test('does not send an empty payment id, which would list every payment', async () => {
   const { service, mock } = await createLinkedHarness();
 
   expect(getError(await service.getRefundedAmount('')).code).toBe('not_found');

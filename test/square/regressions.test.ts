@@ -6,7 +6,7 @@ import { CHECKOUT_REQUEST, createLinkedHarness } from './squareHarness';
 
 // Each test reproduces a symptom that another Square Terminal integration met in production.
 
-it('does not count a failed payment listed before the completed one', async () => {
+test('does not count a failed payment listed before the completed one', async () => {
   const { takePayment, mock } = await createLinkedHarness();
 
   const approval = await takePayment({ paymentIds: 'failed_first' });
@@ -15,13 +15,13 @@ it('does not count a failed payment listed before the completed one', async () =
   expect(approval).toMatchObject({ amountMinor: 500, providerPaymentRef: completed?.id });
 });
 
-it('is not blocked by an id in payment_ids that does not exist', async () => {
+test('is not blocked by an id in payment_ids that does not exist', async () => {
   const { takePayment } = await createLinkedHarness();
 
   expect((await takePayment({ paymentIds: 'nonexistent_last' })).amountMinor).toBe(500);
 });
 
-it('does not report a cancel request that is stuck for 21 hours as closed', async () => {
+test('does not report a cancel request that is unconfirmed for 21 hours as closed', async () => {
   const { startCheckout, readCheckout, service, mock, clock } = await createLinkedHarness();
   mock.terminal.scriptCancel = () => [];
   const ref = await startCheckout();
@@ -32,7 +32,7 @@ it('does not report a cancel request that is stuck for 21 hours as closed', asyn
   expect((await readCheckout(ref)).status).toBe('cancelling');
 });
 
-it.each([
+test.each([
   ['buyer_cancel', 'buyer'],
   ['time_out', 'timeout'],
 ] as const)(
@@ -52,7 +52,7 @@ it.each([
   },
 );
 
-it('keeps a checkout queued while a slow terminal shows nothing for 18 seconds', async () => {
+test('keeps a checkout queued while a slow terminal shows nothing for 18 seconds', async () => {
   const { startCheckout, readCheckout, mock, clock } = await createLinkedHarness();
   mock.terminal.scriptCheckout = () => [{ afterMs: 18_000, type: 'show' }];
   const ref = await startCheckout();
@@ -63,7 +63,7 @@ it('keeps a checkout queued while a slow terminal shows nothing for 18 seconds',
   expect((await readCheckout(ref)).status).toBe('waiting');
 });
 
-it('reports an offline terminal, which gives no error, as queued until the timeout', async () => {
+test('reports an offline terminal, which gives no error, as queued until the timeout', async () => {
   const { startCheckout, readCheckout, mock, clock } = await createLinkedHarness();
   mock.devices.setOnline(CHECKOUT_REQUEST.terminalId, false);
   const ref = await startCheckout();
@@ -74,7 +74,7 @@ it('reports an offline terminal, which gives no error, as queued until the timeo
   expect(await readCheckout(ref)).toMatchObject({ status: 'closed', closeReason: 'timeout' });
 });
 
-it('does not report an authorisation that is later cancelled as paid', async () => {
+test('does not report an authorisation that is later cancelled as paid', async () => {
   const { playCheckout, pollCheckout, readCheckout, mock } = await createLinkedHarness();
   const ref = await playCheckout({ type: 'authorise' });
   expect((await pollCheckout(ref)).status).toBe('processing');
@@ -83,7 +83,7 @@ it('does not report an authorisation that is later cancelled as paid', async () 
   expect((await readCheckout(ref)).status).toBe('closed');
 });
 
-it('disables tipping, so that a buyer cannot leave the payment at the tip screen', async () => {
+test('disables tipping, so that a buyer cannot leave the payment at the tip screen', async () => {
   const { startCheckout, mock } = await createLinkedHarness();
 
   await startCheckout();
@@ -93,7 +93,7 @@ it('disables tipping, so that a buyer cannot leave the payment at the tip screen
   });
 });
 
-it('answers during an outage, so that the cashier is not held in the payment', async () => {
+test('answers during an outage, so that the Payment screen is not blocked', async () => {
   const { startCheckout, service, mock, clock } = await createLinkedHarness();
   const ref = await startCheckout();
   mock.chooseFault = () => ({ type: 'hang_request' });
@@ -104,14 +104,14 @@ it('answers during an outage, so that the cashier is not held in the payment', a
   expect(getError(await pendingResult)).toMatchObject({ kind: 'unknown', code: 'unreachable' });
 });
 
-it('reports the approval when a cancel after completion fails with BAD_REQUEST', async () => {
+test('reports the approval when a cancel after completion fails with BAD_REQUEST', async () => {
   const { playCheckout, service } = await createLinkedHarness();
   const ref = await playCheckout({ type: 'approve' });
 
   expect(getValue(await service.cancelCheckout(ref)).status).toBe('approved');
 });
 
-it('does not retry a 400 response as if it were a network error', async () => {
+test('does not retry a 400 response as if it were a network error', async () => {
   const { service, mock } = await createLinkedHarness();
 
   const result = await service.createCheckout({ ...CHECKOUT_REQUEST, amountMinor: 0 });
@@ -120,14 +120,14 @@ it('does not retry a 400 response as if it were a network error', async () => {
   expect(mock.listRequests('createCheckout')).toHaveLength(1);
 });
 
-it('still takes payments more than 30 days after linking', async () => {
+test('still takes payments more than 30 days after linking', async () => {
   const { takePayment, clock } = await createLinkedHarness();
   await clock.advanceBy(31 * DAY_MS);
 
   expect((await takePayment()).amountMinor).toBe(500);
 });
 
-it('does not discard a valid token when a refresh is refused', async () => {
+test('does not discard a valid token when a refresh is refused', async () => {
   const { takePayment, mock, clock } = await createLinkedHarness();
   await clock.advanceBy(8 * DAY_MS);
   const response = createErrorResponse(401, 'UNAUTHORIZED', { category: 'AUTHENTICATION_ERROR' });
@@ -136,7 +136,7 @@ it('does not discard a valid token when a refresh is refused', async () => {
   expect((await takePayment()).amountMinor).toBe(500);
 });
 
-it('requests only card payments, because a QR payment can be taken on a cancelled checkout', async () => {
+test('requests only card payments, because a QR payment can be taken on a cancelled checkout', async () => {
   const { startCheckout, mock } = await createLinkedHarness();
 
   await startCheckout();

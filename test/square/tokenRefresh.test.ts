@@ -25,7 +25,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       return { ...harness, countRefreshes, createDelayedService };
     };
 
-    it('waits until the token is a week old', async () => {
+    test('waits until the token is a week old', async () => {
       const { service, clock, countRefreshes } = await setUp();
       await clock.advanceBy(6 * DAY_MS);
       await service.listLocations();
@@ -36,7 +36,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect(countRefreshes()).toBe(1);
     });
 
-    it('shares one early refresh between concurrent calls', async () => {
+    test('shares one early refresh between concurrent calls', async () => {
       const { service, clock, countRefreshes } = await setUp();
       await clock.advanceBy(8 * DAY_MS);
 
@@ -46,7 +46,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect(countRefreshes()).toBe(1);
     });
 
-    it('shares one refresh between concurrent calls with an expired token', async () => {
+    test('shares one refresh between concurrent calls with an expired token', async () => {
       const { service, mock, countRefreshes } = await setUp();
       mock.oauth.expireAccessTokens();
 
@@ -56,7 +56,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect(countRefreshes()).toBe(1);
     });
 
-    it('uses the current token when an early refresh request is lost', async () => {
+    test('uses the current token when an early refresh request is lost', async () => {
       const { service, mock, clock } = await setUp();
       await clock.advanceBy(8 * DAY_MS);
       mock.injectFault('obtainToken', { type: 'lose_request' });
@@ -64,7 +64,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect((await service.listLocations()).ok).toBe(true);
     });
 
-    it('stays linked after a lost refresh response only if Square keeps the token valid', async () => {
+    test('stays linked after a lost refresh response only if Square keeps the token valid', async () => {
       const { service, mock, clock } = await setUp();
       await clock.advanceBy(8 * DAY_MS);
       mock.injectFault('obtainToken', { type: 'lose_response' });
@@ -72,7 +72,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect((await service.listLocations()).ok).toBe(previousAccessToken === 'valid');
     });
 
-    it('does not repeat a failed early refresh on every call', async () => {
+    test('does not repeat a failed early refresh on every call', async () => {
       const { service, mock, clock, countRefreshes } = await setUp();
       await clock.advanceBy(8 * DAY_MS);
       mock.injectFault('obtainToken', { type: 'server_error' });
@@ -83,7 +83,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect(countRefreshes()).toBe(1);
     });
 
-    it('reports a network failure during a refresh as unknown', async () => {
+    test('reports a network failure during a refresh as unknown', async () => {
       const { service, mock } = await setUp();
       mock.oauth.expireAccessTokens();
       mock.injectFault('obtainToken', { type: 'lose_request' });
@@ -92,7 +92,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect((await service.listLocations()).ok).toBe(true);
     });
 
-    it.each(['v1', 'v2'] as const)(
+    test.each(['v1', 'v2'] as const)(
       'is unauthorised with a used refresh token (%s error)',
       async (format) => {
         const { service, mock } = await setUp();
@@ -105,14 +105,14 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       },
     );
 
-    it('is unauthorised after 90 days without use', async () => {
+    test('is unauthorised after 90 days without use', async () => {
       const { service, clock } = await setUp();
       await clock.advanceBy(91 * DAY_MS);
 
       expect(getError(await service.listLocations()).code).toBe('unauthorised');
     });
 
-    it('stores a rotated token on a later call when the first write fails', async () => {
+    test('stores a rotated token on a later call when the first write fails', async () => {
       const { service, mock, secureStorage, createService } = await setUp();
       jest.spyOn(secureStorage, 'setItem').mockRejectedValueOnce(new Error('Keychain is locked.'));
       mock.oauth.expireAccessTokens();
@@ -123,7 +123,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect((await createService().listLocations()).ok).toBe(true);
     });
 
-    it('does not refresh again for a rejection that arrives after the refresh', async () => {
+    test('does not refresh again for a rejection that arrives after the refresh', async () => {
       const { createDelayedService, mock, clock, countRefreshes } = await setUp();
       const service = createDelayedService('/v2/devices');
       mock.oauth.expireAccessTokens();
@@ -136,7 +136,7 @@ describe.each(BEHAVIOUR_VALUES.previousAccessToken)(
       expect(countRefreshes()).toBe(1);
     });
 
-    it('does not restore tokens that were unlinked during a refresh', async () => {
+    test('does not restore tokens that were unlinked during a refresh', async () => {
       const { createDelayedService, mock, clock, secureStorage } = await setUp();
       const service = createDelayedService('/oauth2/token');
       mock.oauth.expireAccessTokens();

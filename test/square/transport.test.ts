@@ -14,7 +14,7 @@ import { addSerializerChecks } from './serializerChecks';
 import { CHECKOUT_REQUEST, createLinkedHarness } from './squareHarness';
 
 describe('a create request with an unknown outcome', () => {
-  it.each<[Fault, string]>([
+  test.each<[Fault, string]>([
     [{ type: 'lose_request' }, 'unreachable'],
     [{ type: 'lose_response' }, 'unreachable'],
     [{ type: 'hang_request' }, 'unreachable'],
@@ -41,7 +41,7 @@ describe('a create request with an unknown outcome', () => {
 });
 
 describe('transport', () => {
-  it.each([
+  test.each([
     [7, 7_000],
     [undefined, 2_000],
     [3_600, 60_000],
@@ -52,7 +52,7 @@ describe('transport', () => {
     expect(getError(await service.listLocations())).toMatchObject({ retryAfterMs });
   });
 
-  it('aborts a request at the timeout', async () => {
+  test('aborts a request at the timeout', async () => {
     const { createService, clock } = await createLinkedHarness();
     const fetch = jest.fn<ReturnType<SquareFetch>, Parameters<SquareFetch>>(
       () => new Promise(jest.fn()),
@@ -64,7 +64,7 @@ describe('transport', () => {
     expect(fetch.mock.calls[0]?.[1].signal?.aborted).toBe(true);
   });
 
-  it('leaves no timer after a response', async () => {
+  test('leaves no timer after a response', async () => {
     const { takePayment, clock } = await createLinkedHarness();
 
     await takePayment();
@@ -74,7 +74,7 @@ describe('transport', () => {
 });
 
 describe('privacy', () => {
-  it('sends every request to Square over HTTPS with a pinned version', async () => {
+  test('sends every request to Square over HTTPS with a pinned version', async () => {
     const { mock, takePayment } = await createLinkedHarness();
     await takePayment();
 
@@ -84,7 +84,7 @@ describe('privacy', () => {
     expect([...new Set(targets)]).toEqual(['https://connect.squareup.com 2026-09-16']);
   });
 
-  it('omits a token that Square quotes in an error', async () => {
+  test('omits a token that Square quotes in an error', async () => {
     const { service, mock } = await createLinkedHarness();
     mock.chooseFault = ({ headers }) => ({
       type: 'respond',
@@ -96,7 +96,7 @@ describe('privacy', () => {
 });
 
 describe('agreement with the Square SDK', () => {
-  it('reports a request and a response that the SDK rejects', async () => {
+  test('reports a request and a response that the SDK rejects', async () => {
     const violations: string[] = [];
     const fetchInvalidBody = async () => toFetchResponse(createOkResponse({ refund: { id: 5 } }));
     const fetch = addSerializerChecks(fetchInvalidBody, violations);
@@ -113,7 +113,7 @@ describe('agreement with the Square SDK', () => {
   const checkout = { amountMoney, deviceOptions: { deviceId: 'id' } };
   const deviceCode = { productType: 'TERMINAL_API' } as const;
 
-  it.each<[string, (client: SquareClient) => Promise<unknown>]>([
+  test.each<[string, (client: SquareClient) => Promise<unknown>]>([
     ['obtainToken', (client) => client.oAuth.obtainToken({ clientId: 'id', grantType: 'code' })],
     ['getMerchant', (client) => client.merchants.get({ merchantId: 'me' })],
     ['listLocations', (client) => client.locations.list()],

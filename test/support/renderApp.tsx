@@ -22,18 +22,40 @@ export async function renderSignedIn(shop: TestShop, staffId: SampleStaffId = 'm
 
 export async function signIn(shop: TestShop, staffId: SampleStaffId) {
   const { name, pin } = SAMPLE_STAFF.find(({ id }) => id === staffId)!;
-  fireEvent.press(await screen.findByRole('radio', { name: new RegExp(getFirstName(name)) }));
+  await selectOption(new RegExp(getFirstName(name)));
   await pressDigits(pin);
   await advanceTime(shop, 0);
 }
 
-/** Presses a button once it appears, and lets the promises that it starts settle. */
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+/** Presses an element once it appears, and lets the promises that it starts settle. */
+async function pressElement(role: 'button' | 'radio', name: string | RegExp) {
+  const element = await screen.findByRole(role, { name });
   await act(async () => {
-    fireEvent.press(button);
-    await new Promise((resolve) => setTimeout(resolve));
+    fireEvent.press(element);
+    await waitForFrame();
   });
+  // `act` renders as it ends, and a FlashList that mounts then sets its state on the next frame.
+  await act(waitForFrame);
+}
+
+function waitForFrame() {
+  return new Promise<void>((resolve) => requestAnimationFrame(() => resolve()));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressElement('button', name);
+}
+
+export function selectOption(name: string | RegExp) {
+  return pressElement('radio', name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
 }
 
 export async function pressDigits(digits: string) {

@@ -59,7 +59,7 @@ export class MockTerminal {
     if (queue.length === 1) this.startCheckout(checkout);
     this.state.scheduleEvent(CHECKOUT_DEADLINE_MS, () => {
       this.applyAction(checkout, { type: 'time_out' });
-      // A checkout stuck in CANCEL_REQUESTED keeps that status but frees the device.
+      // A checkout in CANCEL_REQUESTED keeps that status but releases the device.
       this.dequeueCheckout(checkout);
     });
   }

@@ -1,14 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { advanceTime, pressButton, pressDigits } from '../support/renderApp';
-import {
-  getHeading,
-  pressCharge,
-  readStoredState,
-  renderCart,
-  selectOption,
-} from './paymentScreenSupport';
+import { advanceTime, pressButton, pressDigits, selectOption } from '../support/renderApp';
+import { getHeading, pressCharge, readStoredState, renderCart } from './paymentScreenSupport';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -19,11 +13,11 @@ async function takeCash(digits: string) {
 }
 
 describe('Cash', () => {
-  it('records the change for a quick amount', async () => {
+  test('records the change for a quick amount', async () => {
     const shop = await renderCart();
     await pressButton('Cash');
 
-    await selectOption(shop, '€20');
+    await selectOption('€20');
     await pressButton('Take €20.00');
 
     expect((await readStoredState(shop)).cart?.payments).toMatchObject([
@@ -31,7 +25,7 @@ describe('Cash', () => {
     ]);
   });
 
-  it('offers less than the amount due as a part payment', async () => {
+  test('offers less than the amount due as a part payment', async () => {
     await renderCart();
     await pressButton('Cash');
 
@@ -42,7 +36,7 @@ describe('Cash', () => {
     expect(screen.getByRole('button', { name: 'Charge €3.00' })).toBeEnabled();
   });
 
-  it('gives way to the receipt, with a warning, after a late approval', async () => {
+  test('is replaced by the receipt, with a warning, after a late approval', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'buyer_cancels' });
     await pressButton('Cash');
@@ -56,11 +50,11 @@ describe('Cash', () => {
 });
 
 describe('Split', () => {
-  it('pays one sale with cash and two cards', async () => {
+  test('pays one sale with cash and two cards', async () => {
     const shop = await renderCart();
     await takeCash('100');
 
-    await selectOption(shop, 'Half');
+    await selectOption('Half');
     await pressCharge(shop, { kind: 'approve' });
     await advanceTime(shop, 2_000);
     await pressCharge(shop, { kind: 'approve' });
@@ -71,10 +65,10 @@ describe('Split', () => {
     });
   });
 
-  it('sends no second charge when Retry finds that the part was paid', async () => {
+  test('sends no second charge when Retry finds that the part was paid', async () => {
     const shop = await renderCart();
     await takeCash('100');
-    await selectOption(shop, 'Half');
+    await selectOption('Half');
     await pressCharge(shop, { kind: 'buyer_cancels' });
     shop.terminal.completeCheckout();
 
@@ -84,17 +78,17 @@ describe('Split', () => {
     expect(shop.terminal.getReceivedIdempotencyKeys()).toHaveLength(1);
   });
 
-  it('shows the change from a cash part', async () => {
-    const shop = await renderCart();
+  test('shows the change from a cash part', async () => {
+    await renderCart();
     await takeCash('100');
 
-    await selectOption(shop, 'Half');
+    await selectOption('Half');
     await takeCash('500');
 
     expect(screen.getByText('Give €3.00 change')).toBeOnTheScreen();
   });
 
-  it('refuses an amount above the remainder', async () => {
+  test('refuses an amount above the remainder', async () => {
     await renderCart();
     await takeCash('100');
 
@@ -104,7 +98,7 @@ describe('Split', () => {
     expect(screen.getByRole('button', { name: 'Charge €4.01' })).toBeDisabled();
   });
 
-  it('asks for the rest when the card covers less than requested', async () => {
+  test('asks for the rest when the card covers less than requested', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'approve', amountMinor: 300 });
 
@@ -115,7 +109,7 @@ describe('Split', () => {
 });
 
 describe('Receipt', () => {
-  it('shares the receipt as text', async () => {
+  test('shares the receipt as text', async () => {
     const shop = await renderCart();
     await takeCash('');
 
@@ -126,7 +120,7 @@ describe('Receipt', () => {
     ]);
   });
 
-  it('reports an overpayment', async () => {
+  test('reports an overpayment', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'approve', amountMinor: 550 });
 
@@ -135,7 +129,7 @@ describe('Receipt', () => {
     expect(screen.getByText('The customer overpaid by €0.50')).toBeOnTheScreen();
   });
 
-  it('returns to an empty till on New sale', async () => {
+  test('returns to an empty till on New sale', async () => {
     const shop = await renderCart();
     await takeCash('');
 
@@ -145,7 +139,7 @@ describe('Receipt', () => {
     expect((await readStoredState(shop)).cart).toBeNull();
   });
 
-  it('returns to Sell on the hardware back button', async () => {
+  test('returns to Sell on the hardware back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderCart();
     await takeCash('');

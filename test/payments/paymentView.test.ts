@@ -51,7 +51,7 @@ function listActions(...args: Parameters<typeof getView>) {
   return [primary, ...secondary, exit].filter(Boolean);
 }
 
-it.each<[string, Partial<Payment>, number]>([
+test.each<[string, Partial<Payment>, number]>([
   ['sending', { status: 'sent' }, 14_999],
   ['not_responding', { status: 'sent' }, 15_000],
   ['waiting', { status: 'waiting' }, 100_000],
@@ -81,7 +81,7 @@ it.each<[string, Partial<Payment>, number]>([
 describe.each(paymentSchema.shape.status.exclude(['approved']).options)(
   'a payment with status %s',
   (status) => {
-    it.each([true, false])(
+    test.each([true, false])(
       'offers an action within 30 s (isCancelRequested %s)',
       (isCancelRequested) => {
         expect(listActions({ status, isCancelRequested }, 30_000)).not.toEqual([]);
@@ -90,11 +90,11 @@ describe.each(paymentSchema.shape.status.exclude(['approved']).options)(
   },
 );
 
-it('offers no action while the card is processing', () => {
+test('offers no action while the card is processing', () => {
   expect(listActions({ status: 'processing' })).toEqual([]);
 });
 
-it('offers no new charge while the outcome is unknown', () => {
+test('offers no new charge while the outcome is unknown', () => {
   expect(listActions({ status: 'unknown' })).toEqual([
     'checkNow',
     'takeCashInstead',
@@ -102,36 +102,36 @@ it('offers no new charge while the outcome is unknown', () => {
   ]);
 });
 
-it('omits Change terminal when no other terminal is paired', () => {
+test('omits Change terminal when no other terminal is paired', () => {
   const actions = listActions({ status: 'declined' }, 0, { hasOtherTerminal: false });
   expect(actions).toEqual(['retry', 'cash', 'backToSale']);
 });
 
-it('shows the provider’s text for a rejection', () => {
+test('shows the provider’s text for a rejection', () => {
   const view = getView({ ...CLOSED, closeReason: 'rejected', rejectionMessage: 'Terminal busy' });
   expect(view.text).toBe('Terminal busy. Nothing was charged.');
 });
 
-it('states the remainder after a partial approval', () => {
+test('states the remainder after a partial approval', () => {
   const view = getView({ ...APPROVED, amountMinor: 300 });
   expect(view.text).toBe('The card covered only €3.00. €2.00 is still to pay.');
 });
 
-it('tells a cashier to ask a manager when the account is unlinked', () => {
+test('tells a cashier to ask a manager when the account is unlinked', () => {
   const view = getView({ status: 'unknown' }, 0, { linkedAt: null, isManager: false });
   expect(view.text).toContain('Ask a manager');
   expect(view.actions.primary).toBe('switchUser');
 });
 
-it('does not show a stale status after a failed write', () => {
+test('does not show a stale status after a failed write', () => {
   expect(getView({ status: 'waiting' }, 0, { hasWriteFailure: true }).stage).toBe('write_failed');
 });
 
-it('shows an approval even when the account is unlinked', () => {
+test('shows an approval even when the account is unlinked', () => {
   expect(getView(APPROVED, 0, { linkedAt: null }).stage).toBe('approved');
 });
 
-it('displays an earlier payment that blocks the sale in preference to the latest', () => {
+test('displays an earlier payment that blocks the sale in preference to the latest', () => {
   const blockingPayment = createPayment({ status: 'processing' });
   const sale = createSale([blockingPayment, createPayment({ ...CLOSED, id: 'payment-2' })]);
   expect(findDisplayedPayment(sale)).toBe(blockingPayment);

@@ -12,7 +12,7 @@ describe('after the account is revoked', () => {
     await advanceTime(shop, 0);
   }
 
-  it('shows the approval of a payment in progress once the account is relinked', async () => {
+  test('shows the approval of a payment in progress once the account is relinked', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'approve' }, 1_000);
     shop.terminal.revokeAccount();
@@ -23,7 +23,7 @@ describe('after the account is revoked', () => {
     expect(getHeading('Approved')).toBeOnTheScreen();
   });
 
-  it('offers to retry a refused charge once the account is relinked', async () => {
+  test('offers to retry a refused charge once the account is relinked', async () => {
     const shop = await renderCart();
     shop.terminal.revokeAccount();
     await pressCharge(shop, { kind: 'approve' });
@@ -36,7 +36,7 @@ describe('after the account is revoked', () => {
     expect(shop.terminal.listCharges()).toHaveLength(1);
   });
 
-  it('enables Charge on Sell once the account is relinked', async () => {
+  test('enables Charge on Sell once the account is relinked', async () => {
     const shop = await renderCart();
     shop.terminal.revokeAccount();
     await pressCharge(shop, { kind: 'approve' });

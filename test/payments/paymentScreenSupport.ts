@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { CheckoutOutcome } from '../../dev/terminal/fakeState';
 import { advanceTime, pressButton, renderSignedIn } from '../support/renderApp';
@@ -28,11 +28,6 @@ export async function pressCharge(
   shop.terminal.setNextOutcome(outcome);
   await pressButton(/^Charge/);
   await advanceTime(shop, durationMs);
-}
-
-export async function selectOption(shop: TestShop, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-  await advanceTime(shop, 0);
 }
 
 export function getHeading(name: string) {

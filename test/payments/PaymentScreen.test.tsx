@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { MINUTE_MS } from '../../src/domain/timestamp';
-import { advanceTime, pressButton, renderSignedIn, signIn } from '../support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  renderSignedIn,
+  selectOption,
+  signIn,
+} from '../support/renderApp';
 import { CARD_PAYMENT_DURATION_MS } from '../support/TestShop';
 import {
   DECLINE,
@@ -10,13 +16,12 @@ import {
   pressCharge,
   readStoredState,
   renderCart,
-  selectOption,
 } from './paymentScreenSupport';
 
 afterEach(() => jest.restoreAllMocks());
 
 describe('while a payment is in progress', () => {
-  it('ignores the hardware back button', async () => {
+  test('ignores the hardware back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'hold' });
@@ -30,7 +35,7 @@ describe('while a payment is in progress', () => {
     expect(acquireWakeLock).not.toHaveBeenCalled();
   });
 
-  it('holds the wake lock until the screen closes', async () => {
+  test('holds the wake lock until the screen closes', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'hold' });
     expect(shop.platform.wakeLock.heldCount).toBe(1);
@@ -40,7 +45,7 @@ describe('while a payment is in progress', () => {
     expect(shop.platform.wakeLock.heldCount).toBe(0);
   });
 
-  it('does not present a failed lookup as a check', async () => {
+  test('does not present a failed lookup as a check', async () => {
     const shop = await renderCart();
 
     await pressCharge(shop, { kind: 'drop_network', isHeld: true });
@@ -48,7 +53,7 @@ describe('while a payment is in progress', () => {
     expect(screen.getByText(/last tried/)).toBeOnTheScreen();
   });
 
-  it('returns to the payment after a restart', async () => {
+  test('returns to the payment after a restart', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'hold' });
 
@@ -58,7 +63,7 @@ describe('while a payment is in progress', () => {
     expect(getHeading('Waiting for card')).toBeOnTheScreen();
   });
 
-  it('returns to the payment after the idle lock', async () => {
+  test('returns to the payment after the idle lock', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'drop_network', isHeld: true });
 
@@ -70,7 +75,7 @@ describe('while a payment is in progress', () => {
 });
 
 describe('after a decline', () => {
-  it('announces the reason and plays the error haptic', async () => {
+  test('announces the reason and plays the error haptic', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
     const shop = await renderCart();
 
@@ -80,7 +85,7 @@ describe('after a decline', () => {
     expect(shop.platform.haptics.played.at(-1)).toBe('error');
   });
 
-  it('opens Cash once the terminal confirms the cancellation', async () => {
+  test('opens Cash once the terminal confirms the cancellation', async () => {
     const shop = await renderCart();
     await pressCharge(shop, DECLINE);
 
@@ -93,7 +98,7 @@ describe('after a decline', () => {
     ]);
   });
 
-  it('keeps Cash closed while the cancellation is unconfirmed', async () => {
+  test('keeps Cash closed while the cancellation is unconfirmed', async () => {
     const shop = await renderCart();
     shop.terminal.configure({ cancelMode: 'never_finishes' });
     await pressCharge(shop, DECLINE);
@@ -103,7 +108,7 @@ describe('after a decline', () => {
     expect(getHeading('Cancelling…')).toBeOnTheScreen();
   });
 
-  it('shows the approval instead of Cash when the cancellation loses to the card', async () => {
+  test('shows the approval instead of Cash when the cancellation loses to the card', async () => {
     const shop = await renderCart();
     shop.terminal.configure({ cancelMode: 'card_wins' });
     await pressCharge(shop, DECLINE);
@@ -114,23 +119,23 @@ describe('after a decline', () => {
     expect(getHeading('Paid before it was cancelled')).toBeOnTheScreen();
   });
 
-  it('charges once, on the chosen terminal, after Change terminal', async () => {
+  test('charges once, on the chosen terminal, after Change terminal', async () => {
     const shop = await renderCart();
     await pressCharge(shop, DECLINE);
 
     await pressButton('Change terminal');
-    await selectOption(shop, /Terrace/);
+    await selectOption(/Terrace/);
     await advanceTime(shop, CARD_PAYMENT_DURATION_MS);
 
     expect(shop.terminal.listCharges()).toMatchObject([{ terminalId: 'sample-device-2' }]);
   });
 
-  it('does not charge the chosen terminal when the cancellation is confirmed late', async () => {
+  test('does not charge the chosen terminal when the cancellation is confirmed late', async () => {
     const shop = await renderCart();
     await pressCharge(shop, DECLINE);
     await pressButton('Change terminal');
     shop.terminal.setNetworkAvailable(false);
-    await selectOption(shop, /Terrace/);
+    await selectOption(/Terrace/);
     expect(getHeading('Checking with terminal…')).toBeOnTheScreen();
 
     shop.terminal.setNetworkAvailable(true);
@@ -143,7 +148,7 @@ describe('after a decline', () => {
 });
 
 describe('after the checkout has closed', () => {
-  it('says so on Sell when the checkout expired behind the idle lock', async () => {
+  test('shows a notice on Sell when the checkout expired while the app was locked', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'hold' });
     await advanceTime(shop, 6 * MINUTE_MS);
@@ -153,7 +158,7 @@ describe('after the checkout has closed', () => {
     expect(await screen.findByText('The last card payment didn’t go through.')).toBeOnTheScreen();
   });
 
-  it('sends a new idempotency key on Retry', async () => {
+  test('sends a new idempotency key on Retry', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'buyer_cancels' });
 
@@ -162,7 +167,7 @@ describe('after the checkout has closed', () => {
     expect(new Set(shop.terminal.getReceivedIdempotencyKeys()).size).toBe(2);
   });
 
-  it('shows no error when Retry finds that the card was approved', async () => {
+  test('shows no error when Retry finds that the card was approved', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'buyer_cancels' });
     shop.terminal.completeCheckout();
@@ -173,13 +178,13 @@ describe('after the checkout has closed', () => {
     expect(screen.queryByText('This sale is already paid.')).toBeNull();
   });
 
-  it('offers another terminal when the first is busy', async () => {
+  test('offers another terminal when the first is busy', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'busy' });
     expect(screen.getByText(/busy/)).toBeOnTheScreen();
 
     await pressButton('Change terminal');
-    await selectOption(shop, /Terrace/);
+    await selectOption(/Terrace/);
     await advanceTime(shop, 1_000);
 
     expect(getHeading('Waiting for card')).toBeOnTheScreen();
@@ -187,7 +192,7 @@ describe('after the checkout has closed', () => {
 });
 
 describe('exits from an unresolved payment', () => {
-  it('frees the till when a cancellation never finishes', async () => {
+  test('unblocks the till when a cancellation never finishes', async () => {
     const shop = await renderCart();
     shop.terminal.configure({ cancelMode: 'never_finishes' });
     await pressCharge(shop, { kind: 'hold' });
@@ -204,7 +209,7 @@ describe('exits from an unresolved payment', () => {
     });
   });
 
-  it('takes cash on a copy of the sale while the outcome is unknown', async () => {
+  test('takes cash on a copy of the sale while the outcome is unknown', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'drop_network', isHeld: true });
 
@@ -218,7 +223,7 @@ describe('exits from an unresolved payment', () => {
     });
   });
 
-  it('withdraws the cash confirmation when the card is approved', async () => {
+  test('withdraws the cash confirmation when the card is approved', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'drop_network' });
     await pressButton('Take cash instead');
@@ -229,7 +234,7 @@ describe('exits from an unresolved payment', () => {
     expect(screen.queryByRole('button', { name: 'No approval shown' })).toBeNull();
   });
 
-  it('withdraws the cash confirmation when the checkout is found open', async () => {
+  test('withdraws the cash confirmation when the checkout is found open', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'drop_network', isHeld: true });
     await pressButton('Take cash instead');
@@ -240,7 +245,7 @@ describe('exits from an unresolved payment', () => {
     expect(screen.queryByRole('button', { name: 'No approval shown' })).toBeNull();
   });
 
-  it('lets a cashier hand over to a manager when the account is unlinked', async () => {
+  test('lets a cashier hand over to a manager when the account is unlinked', async () => {
     const shop = await renderCart('tom');
     await pressCharge(shop, { kind: 'hold' });
     shop.terminal.revokeAccount();
@@ -252,7 +257,7 @@ describe('exits from an unresolved payment', () => {
     expect(screen.getByRole('button', { name: 'Relink account' })).toBeOnTheScreen();
   });
 
-  it('records the approval once storage recovers from a failed write', async () => {
+  test('records the approval once storage recovers from a failed write', async () => {
     const shop = await renderCart();
     await pressCharge(shop, { kind: 'approve' }, 1_000);
     shop.platform.keyValueStore.shouldFailWrites = true;
