@@ -40,6 +40,8 @@ export const saleSchema = z.object({
   revision: z.int(),
   /** Set on the copy of a sale whose card payment could not be resolved. */
   isCashOnly: z.boolean(),
+  /** On that copy, the id of the voided original. */
+  originalSaleId: z.string().optional(),
   lines: z.array(saleLineSchema),
   /** What the cashier chose. `discountMinor` is its current value. */
   discount: discountSchema.nullable(),
@@ -110,6 +112,12 @@ export function getOwedMinor(sale: Sale, payment: Payment): number {
     ({ paymentId }) => paymentId === payment.id,
   );
   return excessMinor - sumBy(repayments, (refund) => refund.amountMinor);
+}
+
+/** The card money owed on the voided sale that `sale` is a cash-only copy of. */
+export function getOwedOnOriginalMinor(sale: Sale, activeSales: readonly Sale[]): number {
+  const original = activeSales.find(({ id }) => id === sale.originalSaleId);
+  return original ? sumBy(original.payments, (payment) => getOwedMinor(original, payment)) : 0;
 }
 
 /** An active sale is loaded at start-up, because a person or a lookup still has work to do on it. */

@@ -1,6 +1,6 @@
 /**
- * ISO 8601 local time with its UTC offset, such as "2027-01-15T23:30:00.000-06:00". It holds both
- * the instant and the local day and hour, so a later time zone change moves no record.
+ * ISO 8601 local time with its UTC offset, such as "2027-01-15T23:30:00.000-06:00". The date and
+ * time are read from the text, so they stay the same when the device's time zone changes.
  */
 export type Timestamp = string;
 

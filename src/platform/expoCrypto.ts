@@ -4,7 +4,7 @@ import type { CryptoProvider } from './interfaces';
 
 export const expoCrypto: CryptoProvider = {
   createUuid: () => randomUUID(),
-  // expo-crypto's own `getRandomBytes` can fall back to Math.random in development.
+  // Unlike expo-crypto's `getRandomBytes`, this uses the secure generator in debug builds too.
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   hashSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
 };

@@ -1,5 +1,7 @@
+import { AppError } from '../../domain/AppError';
 import { nameSchema, parseInput } from '../../domain/fields';
 import { findPairedTerminal, listPairedTerminals, type Terminal } from '../../domain/terminal';
+import { normaliseSearchText } from '../../domain/text';
 import { requireManager, requireStaff } from '../access';
 import { callProvider, unwrapResult } from '../callProvider';
 import { getCurrentTimestamp, type ServiceContext } from '../ServiceContext';
@@ -21,7 +23,13 @@ export class PairedTerminalService {
     return this.context.database.transact((transaction) => {
       requireManagerOrSetup(transaction.state);
       const terminal = requirePairedTerminal(transaction, terminalId);
-      stageTerminal(transaction, { ...terminal, name: parseInput(nameSchema, name) });
+      const renamedTerminal = { ...terminal, name: parseInput(nameSchema, name) };
+      const isNameTaken = listPairedTerminals(transaction.state.terminals).some(
+        (other) =>
+          other !== terminal && normaliseSearchText(other.name) === normaliseSearchText(name),
+      );
+      if (isNameTaken) throw new AppError('invalid_input', 'Another terminal has that name.');
+      stageTerminal(transaction, renamedTerminal);
     });
   }
 
