@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useUnscaledWidth } from './useUnscaledWidth';
 
 const NARROW_WINDOW_MAX_WIDTH = 290;
 
 /** True with large text on a small phone, where labels need the width of decorative icons. */
 export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WINDOW_MAX_WIDTH;
+  return useUnscaledWidth() < NARROW_WINDOW_MAX_WIDTH;
 }

@@ -9,6 +9,7 @@ import type { Payment } from '../../domain/payment';
 import type { Sale } from '../../domain/sale';
 import { useFormatMoney } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import type { PaymentView } from './paymentView';
 import { STAGE_APPEARANCES } from './stageAppearance';
@@ -23,6 +24,7 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
   const styles = useStyles();
   const formatMoney = useFormatMoney();
   const isShortWindow = useIsShortWindow();
+  const shortWindowHaloSize = useIsNarrowWindow() ? 104 : 150;
   const { icon, tone, motion, stepIndex } = STAGE_APPEARANCES[view.stage];
   const isPartPayment = payment.requestedMinor < sale.totalMinor;
   const isDeclined = view.stage === 'declined';
@@ -39,7 +41,12 @@ export function PaymentStatus({ sale, payment, view }: PaymentStatusProps): Reac
           {formatMoney(payment.requestedMinor)}
         </AmountText>
       </View>
-      <StatusHalo icon={icon} tone={tone} motion={motion} size={isShortWindow ? 150 : undefined} />
+      <StatusHalo
+        icon={icon}
+        tone={tone}
+        motion={motion}
+        size={isShortWindow ? shortWindowHaloSize : undefined}
+      />
       <View style={[styles.message, isProgressVisible && styles.minHeightMessage]}>
         <AppText role="heading" aria-level={2} variant="figure" align="center">
           {view.title}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -10,6 +10,7 @@ import type { SaleLine } from '../../domain/sale';
 import { formatLineDiscount, formatLineLabel } from '../../domain/saleLabels';
 import { useCurrency, useFormatMoney } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface CartLineRowProps {
   line: SaleLine;
@@ -30,6 +31,7 @@ export function CartLineRow({
   const styles = useStyles();
   const currency = useCurrency();
   const formatMoney = useFormatMoney();
+  const isNameFullWidth = useIsNarrowWindow() || line.name.length > INLINE_NAME_MAX_LENGTH;
   const amount = formatMoney(calculateLineAmount(line));
   const unitPrice = formatMoney(line.unitPriceMinor);
   const discountSize = formatLineDiscount(line, currency);
@@ -51,7 +53,7 @@ export function CartLineRow({
       <Touchable
         aria-label={`Edit ${line.name}, ${unitPrice} each${line.discount ? `, ${discountSize} off` : ''}`}
         onPress={onPress}
-        style={[styles.name, line.name.length > INLINE_NAME_MAX_LENGTH && styles.longName]}
+        style={[styles.name, isNameFullWidth && styles.fullWidthName]}
       >
         <AppText variant="bodyStrong">{line.name}</AppText>
         <AppText variant="meta" tone="secondary">
@@ -86,7 +88,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     justifyContent: 'center',
     gap: 1,
   },
-  longName: { flexBasis: '100%' },
+  fullWidthName: { flexBasis: '100%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   amount: { minWidth: 56 },
 }));

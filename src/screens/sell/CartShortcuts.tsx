@@ -3,13 +3,14 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Percent from 'lucide-react-native/icons/percent';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '../../components/ErrorText';
 import { Pill } from '../../components/Pill';
 import { getDueMinor, isSaleEditable, type Sale } from '../../domain/sale';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
+import { useUnscaledWidth } from '../../theme/useUnscaledWidth';
 import { useShiftGuard } from './useShiftGuard';
 
 interface CartShortcutsProps {
@@ -17,7 +18,7 @@ interface CartShortcutsProps {
   onDiscountPress: () => void;
 }
 
-/** Below this width the three pills fit on one row only without their icons. */
+/** Below this width, in unscaled points, the three pills fit on one row only without their icons. */
 const ICONS_MIN_WIDTH = 360;
 
 export function CartShortcuts({ sale, onDiscountPress }: CartShortcutsProps): ReactElement {
@@ -26,7 +27,7 @@ export function CartShortcuts({ sale, onDiscountPress }: CartShortcutsProps): Re
   const runInShift = useShiftGuard();
   const saveForLater = useAction(() => cart.saveForLater());
   const canSplit = !sale.isCashOnly && getDueMinor(sale) > 1;
-  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WIDTH;
+  const hasIcons = useUnscaledWidth() >= ICONS_MIN_WIDTH;
 
   return (
     <View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';

@@ -8,6 +8,7 @@ import { TextField } from '../../components/TextField';
 import type { DiscountInput } from '../../domain/cartForms';
 import { useCurrency } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface DiscountFieldsProps {
   value: DiscountInput;
@@ -21,10 +22,12 @@ const KIND_OPTIONS = [
 ] as const;
 
 const PRESET_PERCENTS = ['', '5', '10', '20', '50'];
+const NARROW_PRESET_PERCENTS = ['', '5', '10', '20'];
 
 export function DiscountFields({ value, onChange, error }: DiscountFieldsProps): ReactElement {
   const styles = useStyles();
   const currency = useCurrency();
+  const presetPercents = useIsNarrowWindow() ? NARROW_PRESET_PERCENTS : PRESET_PERCENTS;
   const setPercentText = (percentText: string): void => onChange({ ...value, percentText });
 
   return (
@@ -57,7 +60,7 @@ export function DiscountFields({ value, onChange, error }: DiscountFieldsProps):
             error={error}
           />
           <View style={styles.presets}>
-            {PRESET_PERCENTS.map((percentText) => (
+            {presetPercents.map((percentText) => (
               <Pill
                 key={percentText}
                 label={percentText === '' ? 'None' : `${percentText}%`}

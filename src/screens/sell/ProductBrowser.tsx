@@ -2,7 +2,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useRef, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +16,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useUnscaledWidth } from '../../theme/useUnscaledWidth';
 import { AmountSheet } from './AmountSheet';
 import { ProductGrid } from './ProductGrid';
 import type { CartEditor } from './useCartEditor';
@@ -107,13 +108,11 @@ export function ProductBrowser({ columnCount, editor }: ProductBrowserProps): Re
 function CustomAmountButton({ onPress }: { onPress: () => void }): ReactElement {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const hasLabel = useUnscaledWidth() >= LABELLED_BUTTON_MIN_WIDTH;
   return (
     <Touchable aria-label="Custom amount" onPress={onPress} style={styles.customAmount}>
       <Calculator size={sizes.icon} color={colors.accent} />
-      {width / fontScale >= LABELLED_BUTTON_MIN_WIDTH && (
-        <AppText variant="action">Custom amount</AppText>
-      )}
+      {hasLabel && <AppText variant="action">Custom amount</AppText>}
     </Touchable>
   );
 }

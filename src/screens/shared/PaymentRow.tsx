@@ -1,12 +1,12 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ENTRY_MODE_LABELS, formatCardLabel } from '../../domain/card';
 import { PAYMENT_METHOD_LABELS, type Payment } from '../../domain/payment';
 import { useFormatMoney } from '../../state/useShop';
+import { useUnscaledWidth } from '../../theme/useUnscaledWidth';
 import { ENTRY_MODE_ICONS } from './entryModeIcons';
 
 interface PaymentRowProps {
@@ -15,7 +15,7 @@ interface PaymentRowProps {
   isAmountShown?: boolean;
 }
 
-/** Below this width the card's details need the width of the "Approved" badge. */
+/** Below this width, in unscaled points, the card's details need the width of the "Approved" badge. */
 const APPROVED_BADGE_MIN_WIDTH = 360;
 
 const CLOSE_REASON_LABELS: Record<NonNullable<Payment['closeReason']>, string> = {
@@ -31,7 +31,7 @@ export function PaymentRow({ payment, isAmountShown = true }: PaymentRowProps): 
   const badge = getBadge(payment);
   const isCash = payment.method === 'cash';
   const hasCardDetails = !isCash && payment.status === 'approved';
-  const isNarrow = useWindowDimensions().width < APPROVED_BADGE_MIN_WIDTH;
+  const isNarrow = useUnscaledWidth() < APPROVED_BADGE_MIN_WIDTH;
 
   return (
     <ListRow

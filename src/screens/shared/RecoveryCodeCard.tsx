@@ -5,11 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { splitIntoChunks } from '../../domain/collections';
 import { createStyles } from '../../theme/createStyles';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 const GROUP_LENGTH = 4;
 
 export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
   const styles = useStyles();
+  // The code must stay on one line.
+  const codeVariant = useIsNarrowWindow() ? 'figure' : 'headline';
   const groups = splitIntoChunks([...code], GROUP_LENGTH).map((digits) => digits.join(''));
   return (
     <Card style={styles.card}>
@@ -17,7 +20,13 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
         <AppText variant="label" tone="secondary" align="center">
           Recovery code
         </AppText>
-        <AppText variant="headline" align="center" isTabular selectable maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={codeVariant}
+          align="center"
+          isTabular
+          selectable
+          maxFontSizeMultiplier={1.3}
+        >
           {groups.join(' ')}
         </AppText>
       </View>

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { SummaryRow } from '../../components/SummaryRow';
 import { calculateLineAmount } from '../../domain/pricing';
-import { type Sale, type SaleLine } from '../../domain/sale';
+import type { Sale, SaleLine } from '../../domain/sale';
 import { formatLineDiscount, formatLineLabel } from '../../domain/saleLabels';
 import { useCurrency, useFormatMoney } from '../../state/useShop';
 import { DiscountRow, TaxRows } from './SaleSummaryRows';

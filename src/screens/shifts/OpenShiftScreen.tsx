@@ -32,8 +32,9 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
   const openShifts = useShop((state) => state.openShifts);
   const joinableShifts = openShifts.filter((shift) => !isShiftMember(shift, staffId));
   const [floatMinor, setFloatMinor] = useState(0);
+  const isVeryShortWindow = useIsVeryShortWindow();
   // The optional text would displace the keypad's last row.
-  const isCompact = useIsVeryShortWindow() && joinableShifts.length > 0;
+  const isCompact = isVeryShortWindow && joinableShifts.length > 0;
   const isFirstRoute = !navigation.canGoBack();
 
   function leaveScreen(): void {
@@ -87,7 +88,7 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
         onChange={setFloatMinor}
       >
         {!isCompact && (
-          <AppText variant="meta" tone="secondary" align="center">
+          <AppText variant="meta" tone="secondary" align={isVeryShortWindow ? 'left' : 'center'}>
             The cash in the drawer now, if any.
           </AppText>
         )}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
