@@ -3,7 +3,7 @@ import { MAX_LINE_COUNT, MAX_REASON_LENGTH } from '../../src/domain/limits';
 import { assertRefundCapacity } from '../../src/domain/refundCapacity';
 import type { RefundSelection } from '../../src/domain/refundPlan';
 import { getSaleKey } from '../../src/storage/keys';
-import { refundSale } from '../reports/reportSupport';
+import { completeRefund } from '../reports/reportSupport';
 import { createTestShop, type TestShop } from '../support/TestShop';
 import { applyRefund, createPaidSale, failRefund } from './refundedSales';
 
@@ -17,7 +17,7 @@ describe('the largest sale, refunded a cent at a time', () => {
   let refusal: unknown;
 
   const refund = (selection: RefundSelection) =>
-    refundSale(shop, saleId, selection, createWideText(MAX_REASON_LENGTH));
+    completeRefund(shop, saleId, selection, createWideText(MAX_REASON_LENGTH));
 
   beforeAll(async () => {
     shop = await createTestShop();
