@@ -128,6 +128,12 @@ test('import', async ({ page, openApp, captureScreen, captureScreenVariants }) =
   await page.getByRole('radio', { name: 'Updated: 2' }).click();
   await captureScreen('catalogue-import-updated');
 
+  await page.evaluate(() => tillwayDev.setStorageFaults({ shouldFailWrites: true }));
+  await pressButton(page, 'Import 4 products');
+  await expect(page.getByText('Nothing was imported')).toBeVisible();
+  await captureScreen('catalogue-import-failed');
+
+  await page.evaluate(() => tillwayDev.setStorageFaults({}));
   await pressButton(page, 'Import 4 products');
   await captureScreen('catalogue-import-complete');
   await pressButton(page, 'View catalogue');

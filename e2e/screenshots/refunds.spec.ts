@@ -200,3 +200,15 @@ test('a large amount and a long name on a small phone', async ({
   await clickButton(page, 'Back');
   await captureScreen('history-large');
 });
+
+test('a refund refused to a cashier', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page, 'tom');
+  await clickButton(page, /Toastie/);
+  await chargeCard(page, { kind: 'approve' });
+  await clickButton(page, 'New sale');
+  await openFirstReceipt(page);
+  await clickButton(page, 'Refund');
+  await expectHeading(page, 'Managers only');
+  await captureScreen('refund-refused');
+});
