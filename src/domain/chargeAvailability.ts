@@ -43,5 +43,10 @@ export function findChargeRefusal(conditions: ChargeConditions): ChargeRefusal |
     const limit = formatMoney(MAX_CARD_AMOUNT_MINOR, business.currency);
     return { code: 'invalid_input', message: `A card can be charged up to ${limit}` };
   }
-  return sale.isCashOnly ? { code: 'conflict', message: 'This sale is cash only' } : null;
+  if (sale.isCashOnly)
+    return {
+      code: 'conflict',
+      message: 'This sale is cash only, so a card can’t be charged twice',
+    };
+  return null;
 }

@@ -14,6 +14,7 @@ import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useCurrency } from '../../state/useShop';
 import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { OriginalChargeNotice } from '../shared/OriginalChargeNotice';
 import { useBackButton } from '../shared/useBackButton';
 import { AmountShortcuts, type AmountShortcut } from './AmountShortcuts';
 import { LateApprovalNotice } from './LateApprovalNotice';
@@ -52,6 +53,7 @@ export function CashScreen({ route }: ScreenProps<'Cash'>): ReactElement | null 
       footer={
         <>
           {hasLateApproval && <LateApprovalNotice />}
+          <OriginalChargeNotice sale={sale} />
           <TenderError error={payment.error} />
           <Button
             label={getButtonLabel(tenderedMinor, requestedMinor, currency)}

@@ -25,6 +25,7 @@ import { useSale } from '../../state/useSale';
 import { useBusiness, useFormatMoney, useShop, useToday } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { OriginalChargeNotice } from '../shared/OriginalChargeNotice';
 import { PaymentRow } from '../shared/PaymentRow';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
 import { ShareButtons } from '../shared/ShareButtons';
@@ -65,6 +66,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
     <Screen
       footer={
         <>
+          <OriginalChargeNotice sale={sale} />
           <ShareButtons
             createPrintout={() => createReceipt({ sale, business, staffName, isCopy: false })}
           />

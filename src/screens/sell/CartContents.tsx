@@ -20,9 +20,15 @@ import { useModalState } from './useModalState';
 interface CartContentsProps {
   sale: Sale;
   editor: CartEditor;
+  /** Hides the shortcuts, because Split and Save would omit the amount on the keypad. */
+  hasKeypadAmount?: boolean;
 }
 
-export function CartContents({ sale, editor }: CartContentsProps): ReactElement {
+export function CartContents({
+  sale,
+  editor,
+  hasKeypadAmount = false,
+}: CartContentsProps): ReactElement {
   const styles = useStyles();
   const { cart } = useServices();
   const [editedLine, setEditedLine] = useModalState<SaleLine>();
@@ -59,7 +65,9 @@ export function CartContents({ sale, editor }: CartContentsProps): ReactElement 
         )}
         ListFooterComponent={
           <View style={styles.summary}>
-            <CartShortcuts sale={sale} onDiscountPress={() => setOpenSheet('discount')} />
+            {!hasKeypadAmount && (
+              <CartShortcuts sale={sale} onDiscountPress={() => setOpenSheet('discount')} />
+            )}
             <CartTotals sale={sale} />
           </View>
         }

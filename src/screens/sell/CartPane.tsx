@@ -9,20 +9,27 @@ import { createStyles } from '../../theme/createStyles';
 import { CartContents } from './CartContents';
 import { CheckoutActions } from './CheckoutActions';
 import { ClearCartAction } from './ClearCartAction';
+import { KeypadAmountRow } from './KeypadAmountRow';
 import type { CartEditor } from './useCartEditor';
 import { useOpenCart } from './useOpenCart';
 
 export const CART_PANE_WIDTH = 390;
 
+interface CartPaneProps {
+  editor: CartEditor;
+  keypadAmountMinor: number;
+}
+
 /** The cart beside the grid on a tablet. */
-export function CartPane({ editor }: { editor: CartEditor }): ReactElement {
+export function CartPane({ editor, keypadAmountMinor }: CartPaneProps): ReactElement {
   const styles = useStyles();
   const sale = useOpenCart();
+  const hasKeypadAmount = keypadAmountMinor > 0;
   return (
     <View style={styles.pane}>
       <ScreenHeader title="Current sale" actions={sale && <ClearCartAction sale={sale} />} />
       {sale ? (
-        <CartContents sale={sale} editor={editor} />
+        <CartContents sale={sale} editor={editor} hasKeypadAmount={hasKeypadAmount} />
       ) : (
         <EmptyState
           icon={ShoppingBag}
@@ -33,7 +40,8 @@ export function CartPane({ editor }: { editor: CartEditor }): ReactElement {
       )}
       <View style={styles.footer}>
         {editor.errorMessage ? <Notice tone="danger" text={editor.errorMessage} /> : null}
-        <CheckoutActions />
+        {hasKeypadAmount && <KeypadAmountRow amountMinor={keypadAmountMinor} />}
+        <CheckoutActions hasKeypadAmount={hasKeypadAmount} />
       </View>
     </View>
   );

@@ -12,18 +12,17 @@ import type { ChargeRefusal } from '../../domain/chargeAvailability';
 import { useIsManager } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
+import { usePairingRoute } from '../shared/usePairingRoute';
 
-const REMEDY_ROUTES: Partial<Record<AppErrorCode, 'PairTerminal' | 'LinkAccount'>> = {
-  no_terminal: 'PairTerminal',
-  account_unlinked: 'LinkAccount',
-};
+const SETUP_REFUSAL_CODES: readonly AppErrorCode[] = ['no_terminal', 'account_unlinked'];
 
 /** Says why Charge is disabled. For a manager it also opens the screen that fixes the cause. */
 export function ChargeRefusalRow({ refusal }: { refusal: ChargeRefusal }): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const navigation = useNavigation();
-  const remedyRoute = useIsManager() ? REMEDY_ROUTES[refusal.code] : undefined;
+  const pairingRoute = usePairingRoute();
+  const hasRemedy = useIsManager() && SETUP_REFUSAL_CODES.includes(refusal.code);
   const Icon = refusal.code === 'offline' ? WifiOff : Info;
 
   const message = (
@@ -34,7 +33,7 @@ export function ChargeRefusalRow({ refusal }: { refusal: ChargeRefusal }): React
       </AppText>
     </>
   );
-  if (!remedyRoute) {
+  if (!hasRemedy) {
     return (
       <View accessible role="status" style={styles.row}>
         {message}
@@ -42,7 +41,7 @@ export function ChargeRefusalRow({ refusal }: { refusal: ChargeRefusal }): React
     );
   }
   return (
-    <Touchable onPress={() => navigation.navigate(remedyRoute)} style={[styles.row, styles.link]}>
+    <Touchable onPress={() => navigation.navigate(pairingRoute)} style={[styles.row, styles.link]}>
       {message}
       <ChevronRight size={18} color={tones.warning.color} />
     </Touchable>

@@ -12,6 +12,7 @@ import { getDueMinor, hasLatestPaymentLapsed } from '../../domain/sale';
 import { findCartChargeRefusal } from '../../services/payments/TenderService';
 import { useFormatMoney, useShop } from '../../state/useShop';
 import { DoubleTapGuard } from '../shared/DoubleTapGuard';
+import { OriginalChargeNotice } from '../shared/OriginalChargeNotice';
 import { TerminalSheet } from '../shared/TerminalSheet';
 import { useDefaultTerminal } from '../shared/useDefaultTerminal';
 import { ChargeRefusalRow } from './ChargeRefusalRow';
@@ -19,8 +20,13 @@ import { useCheckout } from './useCheckout';
 import { useOpenCart } from './useOpenCart';
 import { useShiftGuard } from './useShiftGuard';
 
+interface CheckoutActionsProps {
+  /** Disables payment, which would omit the amount on the keypad. */
+  hasKeypadAmount?: boolean;
+}
+
 /** Cash and Charge. With an empty cart both are disabled, and the parent shows the reason. */
-export function CheckoutActions(): ReactElement {
+export function CheckoutActions({ hasKeypadAmount = false }: CheckoutActionsProps): ReactElement {
   const navigation = useNavigation();
   const formatMoney = useFormatMoney();
   const cart = useOpenCart();
@@ -32,6 +38,7 @@ export function CheckoutActions(): ReactElement {
 
   return (
     <>
+      {cart && <OriginalChargeNotice sale={cart} />}
       {checkout.errorMessage ? <Notice tone="danger" text={checkout.errorMessage} /> : null}
       {cart && hasLatestPaymentLapsed(cart) && !checkout.errorMessage && (
         <Notice tone="warning" text="The last card payment didn’t go through." />
@@ -41,6 +48,7 @@ export function CheckoutActions(): ReactElement {
         <Button
           label="Complete sale"
           icon={Check}
+          isDisabled={hasKeypadAmount}
           isLoading={checkout.isRunning}
           onPress={checkout.completeFreeSale}
         />
@@ -50,13 +58,13 @@ export function CheckoutActions(): ReactElement {
             label="Cash"
             icon={Banknote}
             variant="secondary"
-            isDisabled={!cart || checkout.isRunning}
+            isDisabled={!cart || hasKeypadAmount || checkout.isRunning}
             onPress={() => runInShift(() => navigation.navigate('Cash'))}
           />
           <Button
             label={cart ? `Charge ${formatMoney(getDueMinor(cart))}` : 'Charge'}
             icon={CreditCard}
-            isDisabled={refusal !== null}
+            isDisabled={refusal !== null || hasKeypadAmount}
             isLoading={checkout.isRunning}
             onPress={checkout.chargeCard}
           />

@@ -59,13 +59,15 @@ export function ClearCartAction({ sale }: { sale: Sale }): ReactElement {
 function describeCancellation(sale: Sale, formatMoney: (amountMinor: number) => string): string {
   const cashMinor = getPaidMinorByMethod(sale, 'cash');
   const cardMinor = getPaidMinorByMethod(sale, 'card');
-  if (cashMinor + cardMinor === 0)
-    return `This removes ${formatCount(getItemCount(sale), 'item')} from the till. It can’t be undone.`;
   return [
+    cashMinor + cardMinor === 0 &&
+      `This removes ${formatCount(getItemCount(sale), 'item')} from the till. It can’t be undone.`,
     cashMinor > 0 &&
       `Give the customer ${formatMoney(cashMinor)} back from the drawer. It is recorded as a cash refund.`,
     cardMinor > 0 &&
       `The ${formatMoney(cardMinor)} paid by card stays owed to the customer until a manager refunds it.`,
+    sale.status !== 'draft' &&
+      'A payment was started, so the sale stays in Sales history as voided.',
   ]
     .filter(Boolean)
     .join('\n\n');

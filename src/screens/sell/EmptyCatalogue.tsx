@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AmountEntry } from '../../components/AmountEntry';
@@ -12,25 +12,25 @@ import { CataloguePrompt } from './CataloguePrompt';
 import { ItemNameField } from './ItemNameField';
 import { TaxRatePills } from './TaxRatePills';
 import type { ApplyEdit } from './useCartEditor';
+import { EMPTY_KEYPAD_ITEM, type KeypadItem } from './useKeypadItem';
+
+interface EmptyCatalogueProps {
+  item: KeypadItem;
+  onChange: (item: KeypadItem) => void;
+  applyEdit: ApplyEdit;
+}
 
 /** Replaces the grid when no product is on sale, so that the shop can still take money. */
-export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactElement {
+export function EmptyCatalogue({ item, onChange, applyEdit }: EmptyCatalogueProps): ReactElement {
   const styles = useStyles();
   const { cart } = useServices();
   const { currency, defaultTaxRatePct, taxRatesPct } = useBusiness();
-  const [amountMinor, setAmountMinor] = useState(0);
-  const [name, setName] = useState('');
-  const [chosenTaxRatePct, setChosenTaxRatePct] = useState<number | null>(null);
-  const taxRatePct = chosenTaxRatePct ?? defaultTaxRatePct;
+  const taxRatePct = item.taxRatePct ?? defaultTaxRatePct;
   // On a small phone the row would hide the keypad's last keys. The cart can still change the rate.
   const hasTaxRateChoice = !useIsShortWindow() && taxRatesPct.length > 1;
 
   function addAmount(): void {
-    const item = { amountMinor, name, taxRatePct };
-    if (!applyEdit(() => cart.addCustomAmount(item))) return;
-    setAmountMinor(0);
-    setName('');
-    setChosenTaxRatePct(null);
+    if (applyEdit(() => cart.addCustomAmount({ ...item, taxRatePct }))) onChange(EMPTY_KEYPAD_ITEM);
   }
 
   return (
@@ -39,22 +39,25 @@ export function EmptyCatalogue({ applyEdit }: { applyEdit: ApplyEdit }): ReactEl
       <AmountEntry
         caption="Custom amount"
         currency={currency}
-        valueMinor={amountMinor}
-        onChange={setAmountMinor}
+        valueMinor={item.amountMinor}
+        onChange={(amountMinor) => onChange({ ...item, amountMinor })}
       >
         {hasTaxRateChoice && (
-          <TaxRatePills taxRatePct={taxRatePct} onChange={setChosenTaxRatePct} />
+          <TaxRatePills
+            taxRatePct={taxRatePct}
+            onChange={(chosenPct) => onChange({ ...item, taxRatePct: chosenPct })}
+          />
         )}
         <View style={styles.nameRow}>
           <View style={styles.name}>
-            <ItemNameField name={name} onChange={setName} />
+            <ItemNameField name={item.name} onChange={(name) => onChange({ ...item, name })} />
           </View>
           <Button
             label="Add to sale"
             icon={Plus}
             variant="secondary"
             isCompact
-            isDisabled={amountMinor === 0}
+            isDisabled={item.amountMinor === 0}
             onPress={addAmount}
           />
         </View>

@@ -15,10 +15,11 @@ import { findSignedInStaff } from '../../services/access';
 import { listOpenSales } from '../../services/sales/openSales';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
-import { useShop } from '../../state/useShop';
+import { useIsManager, useShop } from '../../state/useShop';
 import { createStyles } from '../../theme/createStyles';
 import { TerminalSheet } from '../shared/TerminalSheet';
 import { useDefaultTerminal } from '../shared/useDefaultTerminal';
+import { usePairingRoute } from '../shared/usePairingRoute';
 import { TerminalPill } from './TerminalPill';
 import { useModalState } from './useModalState';
 
@@ -33,10 +34,18 @@ export function SellHeader(): ReactElement {
   const { terminals } = useServices();
   const { width } = useWindowDimensions();
   const terminal = useDefaultTerminal();
+  const isManager = useIsManager();
+  const pairingRoute = usePairingRoute();
   const [openSheet, setOpenSheet] = useModalState<'terminal'>();
   const chooseTerminal = useAction((terminalId: string) =>
     terminals.setDefaultTerminal(terminalId),
   );
+
+  function handleTerminalPress(): void {
+    // With no terminal the sheet has nothing to choose, so a manager goes straight to pairing.
+    if (!terminal && isManager) navigation.navigate(pairingRoute);
+    else setOpenSheet('terminal');
+  }
 
   return (
     <>
@@ -51,7 +60,7 @@ export function SellHeader(): ReactElement {
             ]}
           >
             <OpenSalesPill />
-            <TerminalPill terminal={terminal} onPress={() => setOpenSheet('terminal')} />
+            <TerminalPill terminal={terminal} onPress={handleTerminalPress} />
             <SwitchUserButton />
           </View>
         }

@@ -12,6 +12,7 @@ import { ProductBrowser } from './ProductBrowser';
 import { SellHeader } from './SellHeader';
 import { useCartEditor } from './useCartEditor';
 import { useCartRouting } from './useCartRouting';
+import { useKeypadItem } from './useKeypadItem';
 
 const TILE_MIN_WIDTH = 180;
 const MIN_COLUMN_COUNT = 2;
@@ -22,6 +23,9 @@ export function SellScreen(): ReactElement {
   const editor = useCartEditor();
   const isTablet = useIsTablet();
   const products = useShop((state) => state.products);
+  const hasActiveProducts = products.some(({ active }) => active);
+  const [keypadItem, setKeypadItem] = useKeypadItem();
+  const keypadAmountMinor = hasActiveProducts ? 0 : keypadItem.amountMinor;
   // The estimate serves the first render. Insets can make the measured width smaller.
   const estimatedWidth = useWindowDimensions().width - (isTablet ? CART_PANE_WIDTH : 0);
   const [gridWidth, setGridWidth] = useState(estimatedWidth);
@@ -33,7 +37,11 @@ export function SellScreen(): ReactElement {
       isPadded={false}
       isFullWidth
       hasFooterBorder
-      footer={!isTablet && <CartBar errorMessage={editor.errorMessage} />}
+      footer={
+        !isTablet && (
+          <CartBar errorMessage={editor.errorMessage} keypadAmountMinor={keypadAmountMinor} />
+        )
+      }
     >
       <View style={styles.panes}>
         <View
@@ -42,13 +50,17 @@ export function SellScreen(): ReactElement {
         >
           <SellHeader />
           <ManagerAlert />
-          {products.some(({ active }) => active) ? (
+          {hasActiveProducts ? (
             <ProductBrowser columnCount={columnCount} editor={editor} />
           ) : (
-            <EmptyCatalogue applyEdit={editor.applyEdit} />
+            <EmptyCatalogue
+              item={keypadItem}
+              onChange={setKeypadItem}
+              applyEdit={editor.applyEdit}
+            />
           )}
         </View>
-        {isTablet && <CartPane editor={editor} />}
+        {isTablet && <CartPane editor={editor} keypadAmountMinor={keypadAmountMinor} />}
       </View>
     </Screen>
   );

@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
+import { Notice } from '../../components/Notice';
 import { getErrorMessage } from '../../domain/AppError';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
+import { useBusiness } from '../../state/useShop';
 import { RecoveryCodeCard } from '../shared/RecoveryCodeCard';
 import { SetupFrame } from './SetupFrame';
 
@@ -16,6 +18,9 @@ export function SetupRecoveryCodeScreen({
   route,
 }: ScreenProps<'SetupRecoveryCode'>): ReactElement {
   const { setup } = useServices();
+  const { recoveryCredential } = useBusiness();
+  // Read on mount, before the query stores this screen's own code.
+  const [isReplacement] = useState(recoveryCredential !== null);
   const {
     data: code,
     error,
@@ -47,6 +52,13 @@ export function SetupRecoveryCodeScreen({
         )
       }
     >
+      {code && isReplacement ? (
+        <Notice
+          tone="warning"
+          title="This is a new code"
+          text="It replaces any code shown earlier, which no longer works."
+        />
+      ) : null}
       {code ? <RecoveryCodeCard code={code} /> : null}
       {error && (
         <ErrorState

@@ -7,10 +7,11 @@ import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { nameFormSchema } from '../../domain/businessForms';
-import type { Terminal } from '../../domain/terminal';
+import { findDefaultTerminal, type Terminal } from '../../domain/terminal';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useForm } from '../../state/useForm';
+import { useShop } from '../../state/useShop';
 
 interface TerminalEditorProps {
   terminal: Terminal;
@@ -24,6 +25,12 @@ export function TerminalEditor({
   onClose,
 }: TerminalEditorProps): ReactElement {
   const { terminals } = useServices();
+  const nextDefaultTerminal = useShop((state) =>
+    findDefaultTerminal(
+      state.terminals.filter(({ id }) => id !== terminal.id),
+      null,
+    ),
+  );
   const form = useForm(nameFormSchema, { name: terminal.name });
   const [shouldBecomeDefault, setShouldBecomeDefault] = useState(false);
   const [isConfirmingUnpair, setIsConfirmingUnpair] = useState(false);
@@ -46,6 +53,15 @@ export function TerminalEditor({
           This till will stop sending payments to {terminal.name}. Its past sales stay. To
           disconnect it from Square too, sign out on the terminal itself.
         </AppText>
+        {isDefault && (
+          <Notice
+            text={
+              nextDefaultTerminal
+                ? `${nextDefaultTerminal.name} becomes the default on this till.`
+                : 'This till can’t take cards until you pair another terminal.'
+            }
+          />
+        )}
         {unpair.errorMessage ? <Notice tone="danger" text={unpair.errorMessage} /> : null}
         <Button
           variant="danger"

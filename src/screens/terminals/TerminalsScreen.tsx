@@ -21,6 +21,7 @@ import { useBusiness, useShop, useToday } from '../../state/useShop';
 import { TERMINAL_BADGES } from '../shared/terminalBadge';
 import { useBackButton } from '../shared/useBackButton';
 import { useDefaultTerminal } from '../shared/useDefaultTerminal';
+import { usePairingRoute } from '../shared/usePairingRoute';
 import { TerminalEditor } from './TerminalEditor';
 
 export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): ReactElement {
@@ -28,6 +29,7 @@ export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): React
   const { linkedAt } = useBusiness();
   const terminals = listPairedTerminals(useShop((state) => state.terminals));
   const defaultTerminal = useDefaultTerminal();
+  const pairingRoute = usePairingRoute();
   const [editedTerminal, setEditedTerminal] = useState<Terminal | null>(null);
   const hasTerminals = terminals.length > 0;
   const canRefresh = hasTerminals && linkedAt !== null;
@@ -56,7 +58,7 @@ export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): React
         <Button
           icon={Plus}
           label={hasTerminals ? 'Pair another terminal' : 'Pair a terminal'}
-          onPress={() => navigation.navigate('PairTerminal')}
+          onPress={() => navigation.navigate(pairingRoute)}
         />
       }
     >
