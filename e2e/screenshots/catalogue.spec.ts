@@ -142,6 +142,16 @@ test('import', async ({ page, openApp, captureScreen, captureScreenVariants }) =
   await captureScreenVariants('catalogue-search');
 });
 
+test('import of a file with only headings', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await openCatalogue(page);
+  await openCatalogueTool(page, 'Import CSV');
+  await chooseFile(page, 'Choose CSV file', 'Name,Price,SKU\n');
+  await expect(page.getByText(/headings but no products/)).toBeVisible();
+  await captureScreen('catalogue-import-no-products');
+});
+
 test('import of a large file', async ({ page, openApp, captureScreen }) => {
   await openApp({ saleCount: 0, productCount: 0, currency: 'JPY' });
   await signIn(page);

@@ -129,6 +129,8 @@ test('a voided sale repaid outside a shift', async ({ page, openApp, captureScre
   await clickButton(page, 'Open shift');
   await clickButton(page, 'Open shift');
   await clickButton(page, 'Close shift');
+  await expect(page.getByText(/was paid back for/)).toBeVisible();
+  await captureScreen('shift-close-repaid');
   await scrollToHeading(page, 'From outside a shift');
   await captureScreen('shift-close-carry-over');
   await closeShift(page, '0');

@@ -84,6 +84,22 @@ test('refunds of a split sale', async ({ page, openApp, captureScreen, captureSc
   await captureScreen('sale-detail-refunds');
 });
 
+test('a sale refunded outside the app', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await clickButton(page, /Toastie/);
+  await chargeCard(page, { kind: 'approve' });
+  await clickButton(page, 'New sale');
+  await page.evaluate(() => {
+    const { providerPaymentRef, amountMinor } = tillwayDev.terminal.listCharges()[0]!;
+    tillwayDev.terminal.refundOutsideApp(providerPaymentRef, amountMinor);
+  });
+  await openFirstReceipt(page);
+  await clickButton(page, 'Refund');
+  await expect(page.getByText('Nothing left to refund')).toBeVisible();
+  await captureScreen('refund-nothing-left');
+});
+
 test('items that need attention', async ({
   page,
   openApp,

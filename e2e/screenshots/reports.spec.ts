@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createRange } from '../../src/domain/collections';
 import { createEmptyTotals, type Totals } from '../../src/domain/totals';
 import { getDayKey } from '../../src/storage/keys';
+import { emulateDevice } from '../support/emulateDevice';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/signIn';
@@ -87,6 +88,34 @@ test('date range and export', async ({ page, openApp, captureScreen, captureScre
   await page.getByRole('button', { name: 'Close' }).click();
   await choosePeriod(page, 'Yesterday');
   await captureScreen('reports-damaged-sale');
+});
+
+test('date range with large text on a small phone', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 0 });
+  await signIn(page);
+  await openReports(page);
+  await choosePeriod(page, 'Choose dates');
+  const device = { viewport: VIEWPORTS.small, insets: { top: 20, bottom: 0 }, fontScale: 1.5 };
+  await emulateDevice(page, device, async () => {
+    await captureScreen('reports-dates-large-text');
+    await expect(page.getByRole('button', { name: 'Apply' })).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('top products that fail to load', async ({ page, openApp, captureScreen }) => {
+  await openApp({ saleCount: 3 });
+  await signIn(page);
+  await page.evaluate(() => {
+    const { store } = tillwayDev;
+    const getMany = store.getMany.bind(store);
+    store.getMany = (keys) =>
+      keys.some((key) => key.startsWith('derived/products/'))
+        ? Promise.reject(new Error('Read failed.'))
+        : getMany(keys);
+  });
+  await openReports(page);
+  await page.getByText('Couldn’t load top products').scrollIntoViewIfNeeded();
+  await captureScreen('reports-products-error');
 });
 
 test('reports without figures', async ({ page, openApp, captureScreen }) => {

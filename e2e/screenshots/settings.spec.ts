@@ -40,6 +40,9 @@ test('shop settings', async ({ page, openApp, captureScreen, captureScreenVarian
   await clickButton(page, 'Back');
 
   await clickButton(page, /^Currency/);
+  await page.getByPlaceholder('Search currency or country').fill('atlantis');
+  await expect(page.getByText('No currency found')).toBeVisible();
+  await captureScreen('settings-currency-no-results');
   await page.getByPlaceholder('Search currency or country').fill('japan');
   await page.getByRole('radio', { name: 'JPY' }).click();
   await captureScreen('settings-currency-change');

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { IDLE_TIMEOUT_MS } from '../../src/domain/pinPolicy';
+import { DAY_MS } from '../../src/domain/timestamp';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import { chargeCard, clickButton } from '../support/paymentSteps';
@@ -89,8 +91,43 @@ test('opening and joining a shift', async ({
   await signIn(page, 'tom');
   await captureScreenVariants('shift-join');
   await clickButton(page, /Join Maya’s shift/);
+  await captureScreen('shift-join-confirm');
+  await clickButton(page, 'Join shift');
   await clickButton(page, 'Menu');
   await captureScreen('menu-cashier');
+});
+
+test('a cashier closes a cash-only shift after a lock', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp({ saleCount: 0 });
+  await page.evaluate((durationMs) => tillwayDev.advanceClock(durationMs), 8 * DAY_MS);
+  await signIn(page, 'tom');
+  await clickButton(page, /^Espresso/);
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Cash in / out');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('99900');
+  await page.getByLabel('Reason').fill('Bank deposit');
+  await clickButton(page, 'Record cash out');
+  await captureScreen('shift-cash-confirm');
+  await clickButton(page, 'Change amount');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
+
+  await clickButton(page, 'Close shift');
+  await page.getByLabel('Counted cash').fill('10000');
+  await page.evaluate((durationMs) => tillwayDev.advanceClock(durationMs), IDLE_TIMEOUT_MS);
+  await signIn(page, 'tom');
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Close shift');
+  await expect(page.getByText(/Typed before the till locked/)).toBeVisible();
+  await expect(page.getByText('No card payments')).toBeVisible();
+  await captureScreen('shift-close-unpaid-cart');
+  await clickButton(page, 'Close shift');
+  await expect(page.getByText(/Ask a manager to back up/)).toBeVisible();
+  await captureScreen('shift-closed-cashier');
 });
 
 test('closing with problems', async ({ page, openApp, captureScreen }) => {

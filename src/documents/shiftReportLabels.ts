@@ -31,12 +31,24 @@ export function getCashDifferenceLabel(differenceMinor: number): string {
   return differenceMinor < 0 ? 'Short' : 'Over';
 }
 
-export function getReconciliationTitle({
-  differenceCount,
-  uncheckedReason,
-}: Reconciliation): string {
+export function getReconciliationTitle(
+  report: ShiftReport,
+  { differenceCount, uncheckedReason }: Reconciliation,
+): string {
   if (differenceCount > 0) return `${formatCount(differenceCount, 'difference')} from the terminal`;
-  return uncheckedReason ? 'Couldn’t check with the terminal' : 'Matches the terminal';
+  if (uncheckedReason) return 'Couldn’t check with the terminal';
+  return hasCardPayments(report) ? 'Matches the terminal' : 'No card payments';
+}
+
+/** Describes a reconciliation that checked everything and found no difference. */
+export function describeReconciliationMatch(report: ShiftReport): string {
+  return hasCardPayments(report)
+    ? 'Every card payment agrees'
+    : 'The terminal has none for this shift';
+}
+
+function hasCardPayments({ totals }: ShiftReport): boolean {
+  return (totals.paymentsByMethod.card?.count ?? 0) > 0;
 }
 
 export function describeCardDifference(

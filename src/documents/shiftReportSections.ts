@@ -11,6 +11,7 @@ import { getTimeOfDay, type Timestamp } from '../domain/timestamp';
 import { getNetMinor, type Breakdown, type Tally } from '../domain/totals';
 import {
   describeCardDifference,
+  describeReconciliationMatch,
   getCashDifferenceLabel,
   getReconciliationTitle,
   OUTSTANDING_ITEM_LABELS,
@@ -149,10 +150,10 @@ export function createReconciliationSection(
     createNote(
       needsAttention
         ? 'Compare the card total with your payment provider’s dashboard.'
-        : 'The terminal service has the same card payments.',
+        : `${describeReconciliationMatch(report)}.`,
     ),
   );
-  return { title: getReconciliationTitle(reconciliation), lines, needsAttention };
+  return { title: getReconciliationTitle(report, reconciliation), lines, needsAttention };
 }
 
 function createSalesSection(report: ShiftReport): ReportSection {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { AppError } from './AppError';
 import { amountMinorSchema, reasonSchema, staffNoteSchema, timestampSchema } from './fields';
 import { MAX_SALE_TOTAL_MINOR } from './limits';
-import { cashDirectionSchema, shiftReportSchema } from './shiftReport';
+import { cashDirectionSchema, shiftReportSchema, type Drawer } from './shiftReport';
 
 /** Keeps a shift's record far below the size limit of one stored value. */
 export const MAX_CASH_MOVEMENT_COUNT = 100;
@@ -62,6 +62,16 @@ export function createShift(
 
 export function isShiftMember(shift: Shift, staffId: string): boolean {
   return shift.staffId === staffId || shift.joinedStaffIds.includes(staffId);
+}
+
+export function exceedsExpectedCash(movement: CashMovementInput, drawer: Drawer): boolean {
+  return movement.direction === 'out' && movement.amountMinor > drawer.expectedMinor;
+}
+
+/** Orders closed shifts by Z-report number, highest first. */
+export function compareByZReportNo(a: Shift, b: Shift): number {
+  const getZReportNo = ({ zReport }: Shift): number => zReport?.closing?.zReportNo ?? 0;
+  return getZReportNo(b) - getZReportNo(a);
 }
 
 export function addCashMovement(shift: Shift, movement: CashMovement): Shift {

@@ -35,6 +35,15 @@ describe('the shift printout', () => {
     );
   });
 
+  test('says that a cash-only shift had no card payments', async () => {
+    const shop = await createTestShop();
+    await shop.sellByCash(500);
+
+    expect(renderLines(await closeShift(shop))).toEqual(
+      expect.arrayContaining(['No card payments', 'The terminal has none for this shift.']),
+    );
+  });
+
   test('adds up the tax of several rates', async () => {
     const shop = await createTestShop();
     await shop.addAmount(1210, 21);

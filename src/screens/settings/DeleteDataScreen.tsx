@@ -34,7 +34,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
             label="Delete everything"
             isLoading={deleteAll.isRunning}
             disabledReason={
-              isConfirmed ? null : `Type ${DELETE_CONFIRMATION_WORD} in the box at the end`
+              isConfirmed ? null : `Read to the end, then type ${DELETE_CONFIRMATION_WORD}.`
             }
             onPress={() => deleteAll.run()}
           />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { MoneyField } from '../../components/MoneyField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -8,7 +9,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { createCashMovementSection } from '../../documents/shiftReportSections';
 import { MAX_REASON_LENGTH } from '../../domain/limits';
-import { cashMovementInputSchema, type CashMovementInput } from '../../domain/shift';
+import {
+  cashMovementInputSchema,
+  exceedsExpectedCash,
+  type CashMovementInput,
+} from '../../domain/shift';
 import type { ShiftReport } from '../../domain/shiftReport';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/ServicesProvider';
@@ -72,12 +77,20 @@ function CashMovementForm({
   const { direction, amountMinor, reason } = form.values;
   const hasInput = amountMinor !== null || reason !== '';
   const guard = useUnsavedChangesGuard(hasInput);
-  const save = useAction(async () => {
-    const movement = form.validate();
-    if (!movement) return;
+  const [unconfirmedPayOut, setUnconfirmedPayOut] = useState<CashMovementInput | null>(null);
+  const expectedCash = formatMoney(report.drawer.expectedMinor);
+  const save = useAction(async (movement: CashMovementInput) => {
+    setUnconfirmedPayOut(null);
     await shifts.recordCashMovement(shiftId, movement);
     onSaved(movement);
   });
+
+  function requestSave(): void {
+    const movement = form.validate();
+    if (!movement) return;
+    if (exceedsExpectedCash(movement, report.drawer)) setUnconfirmedPayOut(movement);
+    else save.run(movement);
+  }
 
   return (
     <Screen
@@ -95,7 +108,7 @@ function CashMovementForm({
           <Button
             label={`Record cash ${direction}`}
             isLoading={save.isRunning}
-            onPress={save.run}
+            onPress={requestSave}
           />
         </>
       }
@@ -110,7 +123,7 @@ function CashMovementForm({
       <MoneyField
         isLarge
         label="Amount"
-        hint={`The drawer should hold ${formatMoney(report.drawer.expectedMinor)}.`}
+        hint={`The drawer should hold ${expectedCash}.`}
         error={form.errors.amountMinor}
         currency={report.business.currency}
         valueMinor={amountMinor}
@@ -126,6 +139,17 @@ function CashMovementForm({
         onChangeText={(value) => form.setValue('reason', value)}
       />
       <ReportSectionCard section={createCashMovementSection(report)} />
+      {unconfirmedPayOut && (
+        <ConfirmDialog
+          isVisible
+          title={`Pay out ${formatMoney(unconfirmedPayOut.amountMinor)}?`}
+          message={`The drawer should hold only ${expectedCash}. A pay-out can’t be removed. To correct a mistake, pay the same amount back in.`}
+          confirmLabel="Pay out anyway"
+          cancelLabel="Change amount"
+          onConfirm={() => save.run(unconfirmedPayOut)}
+          onCancel={() => setUnconfirmedPayOut(null)}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );

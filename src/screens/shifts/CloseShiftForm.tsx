@@ -34,6 +34,8 @@ import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { CardCheck } from './CardCheck';
 import { ReportSectionCard } from './ReportSectionCard';
 import { formatShiftTime, getCashDifferenceBadge } from './shiftLabels';
+import { UnpaidCartNotice } from './UnpaidCartNotice';
+import { useCashCountDraft } from './useCashCountDraft';
 
 interface CloseShiftFormProps {
   shiftId: string;
@@ -50,7 +52,7 @@ export function CloseShiftForm({
   const backButton = useBackButton();
   const formatMoney = useFormatMoney();
   const refusal = useShop((state) => getClosingRefusal(state, shiftId));
-  const [countedMinor, setCountedMinor] = useState<number | null>(null);
+  const { countedMinor, setCountedMinor, isRestored } = useCashCountDraft(shiftId, report.openedAt);
   // The report as it was when the confirmation opened, since the dialog hides later changes.
   const [reviewedReport, setReviewedReport] = useState(report);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -90,6 +92,7 @@ export function CloseShiftForm({
   return (
     <Screen title="Close shift" leading={backButton} footer={footer}>
       {staleNotice}
+      <UnpaidCartNotice />
       <ShiftOverview report={report} />
       <ReportSectionCard section={createOutstandingSection(report)} />
       <ReportSectionCard section={createDrawerSection(report)} />
@@ -99,6 +102,7 @@ export function CloseShiftForm({
           isLabelHidden
           label="Counted cash"
           placeholder="Count the drawer"
+          hint={isRestored ? 'Typed before the till locked. Check it’s still right.' : undefined}
           currency={report.business.currency}
           maxMinor={MAX_SALE_TOTAL_MINOR}
           readOnly={close.isRunning}
@@ -136,6 +140,7 @@ function ShiftOverview({ report }: { report: ShiftReport }): ReactElement {
   const formatMoney = useFormatMoney();
   const today = useToday();
   const { cardMinor, refundMinor } = getClosingFigures(report);
+  const repaidMinor = report.totals.repayments.amountMinor;
   const details = [
     getFirstName(report.openedByName),
     `since ${formatShiftTime(report.openedAt, today)}`,
@@ -152,6 +157,11 @@ function ShiftOverview({ report }: { report: ShiftReport }): ReactElement {
           <Stat variant="figure" label="Refund total" value={formatMoney(refundMinor)} />
         </Card>
       </View>
+      {repaidMinor > 0 && (
+        <AppText variant="meta" tone="secondary">
+          {`${formatMoney(repaidMinor)} was paid back for overpayments or voided sales. It isn’t in the refund total, or taken off the card total.`}
+        </AppText>
+      )}
     </>
   );
 }

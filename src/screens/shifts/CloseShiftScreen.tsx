@@ -38,6 +38,12 @@ function ClosedShift({ report }: { report: ShiftReport }): ReactElement {
   const { clock } = useServices().context;
   const business = useBusiness();
   const isManager = useIsManager();
+  const backupAdvice = isManager
+    ? {
+        text: 'Your sales are kept only on this device.',
+        action: { label: 'Back up now', onPress: () => navigation.navigate('Backup') },
+      }
+    : { text: 'Sales are kept only on this device. Ask a manager to back up.' };
 
   return (
     <Screen
@@ -51,13 +57,8 @@ function ClosedShift({ report }: { report: ShiftReport }): ReactElement {
       }
     >
       <Notice tone="success" title="Shift closed" text="This report is kept under Shifts." />
-      {isManager && isBackupOverdue(business, clock.getEpochMs()) && (
-        <Notice
-          tone="warning"
-          title="No backup for over a week"
-          text="Your sales are kept only on this device."
-          action={{ label: 'Back up now', onPress: () => navigation.navigate('Backup') }}
-        />
+      {isBackupOverdue(business, clock.getEpochMs()) && (
+        <Notice tone="warning" title="No backup for over a week" {...backupAdvice} />
       )}
       <ShiftReportBody report={report} />
     </Screen>

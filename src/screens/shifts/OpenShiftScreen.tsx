@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { HeaderAction } from '../../components/HeaderAction';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -100,14 +101,32 @@ export function OpenShiftScreen({ navigation }: ScreenProps<'OpenShift'>): React
 function JoinShiftRow({ shift, onJoin }: { shift: Shift; onJoin: () => void }): ReactElement {
   const name = useShop(({ staff }) => getStaffName(staff, shift.staffId));
   const today = useToday();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const title = `Join ${getFirstName(name)}’s shift`;
+
+  function confirmJoin(): void {
+    setIsConfirming(false);
+    onJoin();
+  }
+
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={`Join ${getFirstName(name)}’s shift`}
-      titleTone="accent"
-      subtitle={`Open since ${formatShiftTime(shift.openedAt, today)}`}
-      hasChevron
-      onPress={onJoin}
-    />
+    <>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={title}
+        titleTone="accent"
+        subtitle={`Open since ${formatShiftTime(shift.openedAt, today)}`}
+        hasChevron
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={`${title}?`}
+        message="Your sales and cash go into this shift’s drawer. You can’t leave it until it is closed."
+        confirmLabel="Join shift"
+        onConfirm={confirmJoin}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { describeReconciliationMatch } from '../../documents/shiftReportLabels';
 import { createReconciliationSection } from '../../documents/shiftReportSections';
 import type { Reconciliation } from '../../domain/reconciliation';
 import type { ShiftReport } from '../../domain/shiftReport';
@@ -25,7 +26,7 @@ export function ReconciliationCard({
         icon={CircleCheck}
         iconTone="success"
         title={section.title}
-        subtitle="Every card payment agrees"
+        subtitle={describeReconciliationMatch(report)}
       />
     </Card>
   );

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import type { BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { getShiftReportTitle } from '../../documents/shiftReportLabels';
-import { formatRelativeDay } from '../../domain/dateLabels';
+import { formatRelativeDateTime } from '../../domain/dateLabels';
 import type { Shift } from '../../domain/shift';
 import type { ShiftReport } from '../../domain/shiftReport';
 import { getFirstName } from '../../domain/text';
-import { getDay } from '../../domain/timestamp';
 import { getNetMinor } from '../../domain/totals';
 import { useFormatMoney, useToday } from '../../state/useShop';
 import { useStaffFirstName } from '../shared/useStaffFirstName';
@@ -52,7 +51,7 @@ export function ClosedShiftRow({
   return (
     <ListRow
       icon={FileText}
-      title={formatRelativeDay(getDay(report.openedAt), today)}
+      title={formatRelativeDateTime(report.createdAt, today)}
       subtitle={`${getShiftReportTitle(report)} · ${getFirstName(report.openedByName)}`}
       value={formatMoney(getNetMinor(report.totals))}
       badge={getWarningBadge(report, formatMoney)}

@@ -14,6 +14,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { getErrorMessage } from '../../domain/AppError';
+import { compareByZReportNo } from '../../domain/shift';
 import type { ScreenProps } from '../../navigation/routes';
 import { listAccessibleOpenShifts } from '../../services/shifts/shiftAccess';
 import { HISTORY_QUERY_PREFIX, useServices } from '../../state/ServicesProvider';
@@ -32,7 +33,8 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
     initialPageParam: null as number | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   });
-  const closedShifts = query.data?.pages.flatMap((page) => page.shifts) ?? [];
+  const closedShifts =
+    query.data?.pages.flatMap((page) => page.shifts).sort(compareByZReportNo) ?? [];
 
   function renderListStatus(): ReactElement | null {
     if (query.error)

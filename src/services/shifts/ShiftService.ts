@@ -54,6 +54,9 @@ export interface ShiftPage {
 
 /** A cashier can use only the shifts that they opened or joined. A manager can use any. */
 export class ShiftService {
+  /** Counts typed into Close shift, in minor units. Held in memory so that they survive a lock. */
+  readonly cashCountDrafts = new Map<string, number | null>();
+
   constructor(
     private readonly context: ServiceContext,
     private readonly lookups: LookupService,
