@@ -100,7 +100,7 @@ test('terminals and account', async ({ page, openApp, captureScreen, captureScre
   await clickButton(page, /^Terminals/);
   await captureScreen('terminals-empty');
   await clickButton(page, 'Pair a terminal');
-  await captureScreen('terminals-pair-unlinked');
+  await captureScreen('terminals-link-first');
 });
 
 test('with an unresolved payment', async ({
