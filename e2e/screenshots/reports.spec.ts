@@ -86,6 +86,7 @@ test('date range and export', async ({ page, openApp, captureScreen, captureScre
   await expect(page.getByText('That file is incomplete')).toBeVisible();
   await captureScreen('reports-export-incomplete');
   await page.getByRole('button', { name: 'Close' }).click();
+  await choosePeriod(page, 'Choose dates');
   await choosePeriod(page, 'Yesterday');
   await captureScreen('reports-damaged-sale');
 });

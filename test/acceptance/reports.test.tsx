@@ -62,9 +62,10 @@ test('one tap in the calendar and Apply report on that day', async () => {
   expect(await screen.findByText('10:00 · €12.00 · 1 sale')).toBeOnTheScreen();
 });
 
-test('the Yesterday pill reports on the previous day', async () => {
+test('the Yesterday shortcut reports on the previous day', async () => {
   await openReports(await createTwoDayShop());
 
+  await selectOption('Choose dates');
   await selectOption('Yesterday');
   expect(await screen.findByText(/15 Jan 2027/)).toBeOnTheScreen();
 });

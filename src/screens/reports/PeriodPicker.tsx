@@ -1,6 +1,5 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { PillRow } from '../../components/PillRow';
@@ -8,7 +7,6 @@ import { getMonthRange, isSameRange, shiftDay } from '../../domain/dayRange';
 import { getPeriodRange, type ReportPeriod } from '../../domain/reportPeriod';
 import type { Day } from '../../domain/timestamp';
 import { useToday } from '../../state/useShop';
-import { createStyles } from '../../theme/createStyles';
 import { DateRangeSheet } from '../shared/DateRangeSheet';
 
 interface PeriodPickerProps {
@@ -21,44 +19,37 @@ interface PeriodOption {
   label: string;
 }
 
-const PILL_PERIODS: PeriodOption[] = [
+const CURRENT_PERIODS: PeriodOption[] = [
   { value: 'today', label: 'Today' },
-  { value: 'yesterday', label: 'Yesterday' },
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
 ];
 
-/** The periods scroll on a phone. The calendar pill is outside them, so that it stays visible. */
+/** Current periods are pills. Past periods and the calendar are in a sheet behind the last pill. */
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
-  const styles = useStyles();
   const today = useToday();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const range = getPeriodRange(period, today);
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.periods}>
-          <PillRow>
-            {PILL_PERIODS.map(({ value, label }) => (
-              <Pill
-                key={label}
-                label={label}
-                isSelected={period === value}
-                onPress={() => onChange(value)}
-              />
-            ))}
-          </PillRow>
-        </View>
+      <PillRow>
+        {CURRENT_PERIODS.map(({ value, label }) => (
+          <Pill
+            key={label}
+            label={label}
+            isSelected={period === value}
+            onPress={() => onChange(value)}
+          />
+        ))}
         <Pill
           icon={CalendarIcon}
           isIconOnly
           label="Choose dates"
-          isSelected={PILL_PERIODS.every(({ value }) => value !== period)}
+          isSelected={CURRENT_PERIODS.every(({ value }) => value !== period)}
           onPress={() => setIsCalendarVisible(true)}
-          style={styles.calendarPill}
         />
-      </View>
+      </PillRow>
       <DateRangeSheet
         isVisible={isCalendarVisible}
         range={range}
@@ -78,14 +69,8 @@ function listPastPeriods(today: Day): PeriodOption[] {
   const getDayBefore = (period: ReportPeriod): Day =>
     shiftDay(getPeriodRange(period, today).firstDay, -1);
   return [
+    { value: 'yesterday', label: 'Yesterday' },
     { value: getPeriodRange('week', getDayBefore('week')), label: 'Last week' },
     { value: getMonthRange(getDayBefore('month')), label: 'Last month' },
   ];
 }
-
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // The margins here offset PillRow's negative margins, or match them.
-  periods: { flex: 1, marginRight: spacing.gutter },
-  calendarPill: { marginVertical: (sizes.pill - sizes.touchTarget) / 2 },
-}));
