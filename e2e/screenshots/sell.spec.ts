@@ -2,22 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/paymentSteps';
 import { openCatalogue } from '../support/openCatalogue';
 import { pressDigits, signIn } from '../support/signIn';
 import { VIEWPORTS } from '../support/viewports';
 
 const LONG_NAME = 'Three-tier celebration cake with hand-piped sugar decoration';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function addProducts(page: Page, ...names: string[]) {
-  for (const name of names) await pressButton(page, new RegExp(`^${name}, `));
+  for (const name of names) await clickButton(page, new RegExp(`^${name}, `));
 }
 
 async function addCustomAmount(page: Page, digits: string, name: string) {
-  await pressButton(page, 'Custom amount');
+  await clickButton(page, 'Custom amount');
   await page.getByLabel('Name (optional)').fill(name);
   await pressDigits(page, digits);
   await page.getByRole('dialog').getByRole('button', { name: /^Add / }).click();
@@ -32,25 +29,25 @@ test('grid and cart', async ({ page, openApp, captureScreen, captureScreenVarian
   await expectAccessible(page);
   await captureScreenVariants('sell');
 
-  await pressButton(page, /^Current sale/);
-  await pressButton(page, /^Edit Orange juice/);
+  await clickButton(page, /^Current sale/);
+  await clickButton(page, /^Edit Orange juice/);
   await page.getByRole('radio', { name: '10%' }).click();
   await captureScreenVariants('sell-line-editor');
   await page.getByLabel('Quantity').fill('10000');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await captureScreen('sell-line-editor-error');
   await page.getByLabel('Quantity').fill('1');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expectAccessible(page);
   await captureScreenVariants('sell-cart');
 
-  await pressButton(page, 'Discount');
+  await clickButton(page, 'Discount');
   await page.getByRole('radio', { name: 'Amount off' }).click();
   await page.getByLabel('Discount amount').fill('9999');
   await captureScreen('sell-discount');
-  await pressButton(page, 'Apply discount');
+  await clickButton(page, 'Apply discount');
   await captureScreen('sell-cart-free');
-  await pressButton(page, 'Clear');
+  await clickButton(page, 'Clear');
   await captureScreen('sell-clear');
 });
 
@@ -67,7 +64,7 @@ test('search, terminal and failures', async ({ page, openApp, captureScreen }) =
   await expect(search).toBeFocused();
   await captureScreen('sell-unknown-sku');
 
-  await pressButton(page, /^Terminal: /);
+  await clickButton(page, /^Terminal: /);
   await captureScreen('sell-terminal-choice');
   await page.getByRole('radio', { name: /Terrace/ }).click();
 
@@ -86,14 +83,14 @@ test('search, terminal and failures', async ({ page, openApp, captureScreen }) =
 test('long names and large amounts', async ({ page, openApp, captureScreenVariants }) => {
   await openApp({ saleCount: 0 });
   await signIn(page);
-  await pressButton(page, 'Custom amount');
+  await clickButton(page, 'Custom amount');
   await pressDigits(page, '1250');
   await captureScreenVariants('sell-custom-amount');
-  await pressButton(page, 'Add €12.50');
+  await clickButton(page, 'Add €12.50');
   await addCustomAmount(page, '99999999', LONG_NAME);
   await addProducts(page, 'Almond croissant');
   await captureScreenVariants('sell-large');
-  await pressButton(page, /^Current sale/);
+  await clickButton(page, /^Current sale/);
   await captureScreenVariants('sell-cart-large');
 });
 
@@ -103,7 +100,7 @@ test('empty catalogue', async ({ page, openApp, captureScreen, captureScreenVari
   await expectAccessible(page);
   await captureScreenVariants('sell-empty-catalogue');
 
-  await pressButton(page, /switch user$/);
+  await clickButton(page, /switch user$/);
   await signIn(page, 'tom');
   await pressDigits(page, '450');
   await captureScreen('sell-empty-catalogue-cashier');
@@ -113,12 +110,12 @@ test('a long name on a tile', async ({ page, openApp, captureScreenVariants }) =
   await openApp({ saleCount: 0, productCount: 3 });
   await signIn(page);
   await openCatalogue(page);
-  await pressButton(page, /^Espresso/);
+  await clickButton(page, /^Espresso/);
   await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
-  await pressButton(page, 'Save product');
+  await clickButton(page, 'Save product');
   await expect(page.getByRole('heading', { name: 'Catalogue' })).toBeVisible();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
   await addProducts(page, LONG_NAME);
   await captureScreenVariants('sell-long-name');
 });
@@ -127,28 +124,28 @@ test('open sales', async ({ page, openApp, captureScreen, captureScreenVariants 
   await openApp({ saleCount: 0 });
   await signIn(page);
   await addProducts(page, 'Espresso', 'Cappuccino');
-  await pressButton(page, /^Current sale/);
-  await pressButton(page, 'Save for later');
+  await clickButton(page, /^Current sale/);
+  await clickButton(page, 'Save for later');
 
   await addProducts(page, 'Toastie', 'Iced tea');
-  await pressButton(page, 'Cash');
+  await clickButton(page, 'Cash');
   await pressDigits(page, '500');
-  await pressButton(page, /^Take /);
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Current sale/);
+  await clickButton(page, /^Take /);
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Current sale/);
   await captureScreen('sell-cart-part-paid');
-  await pressButton(page, 'Cancel sale');
+  await clickButton(page, 'Cancel sale');
   await captureScreen('sell-cancel-sale');
-  await pressButton(page, 'Keep sale');
-  await pressButton(page, 'Save for later');
+  await clickButton(page, 'Keep sale');
+  await clickButton(page, 'Save for later');
 
   await page.evaluate(() => {
     tillwayDev.terminal.configure({ cancelMode: 'never_finishes' });
     tillwayDev.terminal.setNextOutcome({ kind: 'drop_network', isHeld: true });
   });
   await addProducts(page, 'Flat white');
-  await pressButton(page, 'Charge €3.40');
-  await pressButton(page, 'Serve next customer');
+  await clickButton(page, 'Charge €3.40');
+  await clickButton(page, 'Serve next customer');
   await page.getByRole('dialog').getByRole('button').first().click();
   await page.evaluate(() => tillwayDev.setOnline(true));
 
@@ -156,11 +153,11 @@ test('open sales', async ({ page, openApp, captureScreen, captureScreenVariants 
   await page.setViewportSize(VIEWPORTS.small);
   await captureScreen('sell-open-sales-count-small');
   await page.setViewportSize(VIEWPORTS.phone);
-  await pressButton(page, 'Charge €2.20');
+  await clickButton(page, 'Charge €2.20');
   await captureScreen('sell-terminal-in-use');
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
 
-  await pressButton(page, /^3 open sales/);
+  await clickButton(page, /^3 open sales/);
   await expectAccessible(page);
   await captureScreenVariants('sell-open-sales');
 });
@@ -170,10 +167,10 @@ test('no open sales', async ({ page, openApp, captureScreen }) => {
   await signIn(page);
   await page.evaluate(() => tillwayDev.terminal.setNextOutcome({ kind: 'drop_network' }));
   await addProducts(page, 'Flat white');
-  await pressButton(page, 'Charge €3.40');
-  await pressButton(page, 'Serve next customer');
+  await clickButton(page, 'Charge €3.40');
+  await clickButton(page, 'Serve next customer');
   await page.getByRole('dialog').getByRole('button').first().click();
-  await pressButton(page, /^1 open sale/);
+  await clickButton(page, /^1 open sale/);
 
   await page.evaluate(() => {
     tillwayDev.terminal.completeCheckout();
@@ -192,9 +189,9 @@ test('a card payment that the customer cancelled', async ({
   await signIn(page);
   await page.evaluate(() => tillwayDev.terminal.setNextOutcome({ kind: 'buyer_cancels' }));
   await addProducts(page, 'Flat white');
-  await pressButton(page, 'Charge €3.40');
+  await clickButton(page, 'Charge €3.40');
   await expect(page.getByRole('heading', { name: 'Cancelled on the terminal' })).toBeVisible();
-  await pressButton(page, 'Back to sale');
+  await clickButton(page, 'Back to sale');
   await expect(page.getByText('The last card payment didn’t go through.')).toBeVisible();
   await captureScreenVariants('sell-last-payment-failed');
 });
@@ -209,18 +206,18 @@ test('cash-only sale and unlinked account', async ({ page, openApp, captureScree
   await page.evaluate(() =>
     tillwayDev.terminal.setNextOutcome({ kind: 'drop_network', isHeld: true }),
   );
-  await pressButton(page, /^Charge/);
-  await pressButton(page, 'Take cash instead');
+  await clickButton(page, /^Charge/);
+  await clickButton(page, 'Take cash instead');
   await page.getByRole('dialog').getByRole('button').first().click();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await page.evaluate(() => tillwayDev.setOnline(true));
-  await pressButton(page, /^Current sale/);
+  await clickButton(page, /^Current sale/);
   await captureScreen('sell-cart-cash-only');
 
-  await pressButton(page, 'Save for later');
+  await clickButton(page, 'Save for later');
   await page.evaluate(() => tillwayDev.terminal.revokeAccount());
   await addProducts(page, 'Espresso');
-  await pressButton(page, /^Charge/);
-  await pressButton(page, 'Back to sale');
+  await clickButton(page, /^Charge/);
+  await clickButton(page, 'Back to sale');
   await captureScreen('sell-unlinked');
 });

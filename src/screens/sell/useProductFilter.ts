@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { sortCategories } from '../../domain/catalogue';
 import type { Category, Product } from '../../domain/product';
 import { searchProducts } from '../../domain/productSearch';
 import { useShop } from '../../state/useShop';
+import { useDebouncedSearch } from '../shared/useDebouncedSearch';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
@@ -27,13 +27,12 @@ export function useProductFilter(): ProductFilter {
   const catalogue = useShop((state) => state.products);
   const storedCategories = useShop((state) => state.categories);
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedSearch(searchText, SEARCH_DEBOUNCE_MS).trim();
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
   // Otherwise the next customer's sale would begin with this one's search results.
   useFocusEffect(useCallback(() => () => setSearchText(''), []));
 
   const categories = useMemo(() => sortCategories(storedCategories), [storedCategories]);
-  const query = searchText === '' ? '' : debouncedText.trim();
   const hasCategory = query === '' && categories.some(({ id }) => id === selectedCategoryId);
   const categoryId = hasCategory ? selectedCategoryId : null;
   const products = useMemo(
