@@ -17,7 +17,7 @@ export function createDraftSale(fields: Pick<Sale, 'id' | 'staffId' | 'createdAt
     shiftId: null,
     status: 'draft',
     revision: 0,
-    isCashOnly: false,
+    originalSaleId: null,
     lines: [],
     discount: null,
     subtotalMinor: 0,

@@ -2,7 +2,7 @@ import type { AppErrorCode } from './AppError';
 import type { Business } from './business';
 import { MAX_CARD_AMOUNT_MINOR } from './limits';
 import { formatMoney } from './money';
-import { getDueMinor, type Sale } from './sale';
+import { getDueMinor, isSaleCashOnly, type Sale } from './sale';
 import { listPairedTerminals, type Terminal } from './terminal';
 
 export const NO_CONNECTION_MESSAGE = 'No connection to terminal service';
@@ -43,7 +43,7 @@ export function findChargeRefusal(conditions: ChargeConditions): ChargeRefusal |
     const limit = formatMoney(MAX_CARD_AMOUNT_MINOR, business.currency);
     return { code: 'invalid_input', message: `A card can be charged up to ${limit}` };
   }
-  if (sale.isCashOnly)
+  if (isSaleCashOnly(sale))
     return {
       code: 'conflict',
       message: 'This sale is cash only, so a card can’t be charged twice',

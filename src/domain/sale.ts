@@ -38,10 +38,8 @@ export const saleSchema = z.object({
   status: z.enum(['draft', 'pending', 'paid', 'partially_refunded', 'refunded', 'voided']),
   /** Counts the edits to `lines` and `discount`. */
   revision: z.int(),
-  /** Set on the copy of a sale whose card payment could not be resolved. */
-  isCashOnly: z.boolean(),
-  /** On that copy, the id of the voided original. */
-  originalSaleId: z.string().optional(),
+  /** On the copy of a sale whose card payment could not be resolved, the id of the voided original. */
+  originalSaleId: z.string().nullable(),
   lines: z.array(saleLineSchema),
   /** What the cashier chose. `discountMinor` is its current value. */
   discount: discountSchema.nullable(),
@@ -61,6 +59,11 @@ export type SaleStatus = Sale['status'];
 
 export function isSaleOpen(sale: Sale): boolean {
   return sale.status === 'draft' || sale.status === 'pending';
+}
+
+/** A copy takes no card, because the card payment of its original can still be approved. */
+export function isSaleCashOnly(sale: Sale): boolean {
+  return sale.originalSaleId !== null;
 }
 
 export function getPaidMinor(sale: Sale): number {

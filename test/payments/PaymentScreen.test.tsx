@@ -218,7 +218,7 @@ describe('exits from an unresolved payment', () => {
     await pressButton('Take €5.00');
 
     expect(await readStoredState(shop)).toMatchObject({
-      cart: { status: 'paid', isCashOnly: true },
+      cart: { status: 'paid', originalSaleId: '1' },
       activeSales: [{ status: 'voided' }],
     });
   });

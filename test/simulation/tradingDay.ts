@@ -66,7 +66,7 @@ function chooseAction(world: World, state: ShopState): ActionName {
   const hasPendingRefund = activeSales.some(({ refunds }) => refunds.some(isRefundBlocking));
   if (hasPendingRefund && random.hasOccurred(0.1)) return 'abandonRefund';
   if (!cart || !isSaleOpen(cart)) return world.pickWeighted(BETWEEN_SALES);
-  if (cart.isCashOnly) return 'takeCash';
+  if (cart.originalSaleId !== null) return 'takeCash';
   return world.pickWeighted(findBlockingPayment(cart) ? DURING_PAYMENT : WITH_OPEN_SALE);
 }
 

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen';
 import type { Payment } from '../../domain/payment';
-import type { Sale } from '../../domain/sale';
+import { isSaleCashOnly, type Sale } from '../../domain/sale';
 import { listPairedTerminals } from '../../domain/terminal';
 import { useServices } from '../../state/ServicesProvider';
 import { useBusiness, useIsManager, useShop } from '../../state/useShop';
@@ -31,7 +31,7 @@ export function PaymentScreen(): ReactElement | null {
   const sale = useShop(({ cart }) => cart);
   const payment = sale ? findDisplayedPayment(sale) : undefined;
   const hasPayment = payment !== undefined;
-  const isCashOnly = sale?.isCashOnly ?? false;
+  const isCashOnly = sale !== null && isSaleCashOnly(sale);
 
   // "Serve next customer" clears the cart, and "Take cash instead" sets a cash-only copy.
   useFocusEffect(

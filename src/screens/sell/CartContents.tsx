@@ -6,7 +6,13 @@ import { View } from 'react-native';
 
 import { CardRow } from '../../components/CardRow';
 import { Notice } from '../../components/Notice';
-import { getPaidMinor, isSaleEditable, type Sale, type SaleLine } from '../../domain/sale';
+import {
+  getPaidMinor,
+  isSaleEditable,
+  isSaleCashOnly,
+  type Sale,
+  type SaleLine,
+} from '../../domain/sale';
 import { useServices } from '../../state/ServicesProvider';
 import { createStyles } from '../../theme/createStyles';
 import { CartLineRow } from './CartLineRow';
@@ -85,7 +91,7 @@ export function CartContents({
 function CartNotice({ sale }: { sale: Sale }): ReactElement | null {
   const styles = useStyles();
   const isPartPaid = getPaidMinor(sale) > 0;
-  if (!isPartPaid && !sale.isCashOnly) return null;
+  if (!isPartPaid && !isSaleCashOnly(sale)) return null;
   return (
     <View style={styles.notice}>
       {isPartPaid ? (

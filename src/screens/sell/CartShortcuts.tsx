@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '../../components/ErrorText';
 import { Pill } from '../../components/Pill';
-import { getDueMinor, isSaleEditable, type Sale } from '../../domain/sale';
+import { getDueMinor, isSaleEditable, isSaleCashOnly, type Sale } from '../../domain/sale';
 import { useServices } from '../../state/ServicesProvider';
 import { useAction } from '../../state/useAction';
 import { useUnscaledWidth } from '../../theme/useUnscaledWidth';
@@ -26,7 +26,7 @@ export function CartShortcuts({ sale, onDiscountPress }: CartShortcutsProps): Re
   const { cart } = useServices();
   const runInShift = useShiftGuard();
   const saveForLater = useAction(() => cart.saveForLater());
-  const canSplit = !sale.isCashOnly && getDueMinor(sale) > 1;
+  const canSplit = !isSaleCashOnly(sale) && getDueMinor(sale) > 1;
   const hasIcons = useUnscaledWidth() >= ICONS_MIN_WIDTH;
 
   return (

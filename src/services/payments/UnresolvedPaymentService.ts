@@ -56,7 +56,7 @@ export class UnresolvedPaymentService {
       });
       // The copy continues from the same revision, because line ids are derived from it.
       const copy = editCart(
-        { ...draft, revision: sale.revision, isCashOnly: true, originalSaleId: sale.id },
+        { ...draft, revision: sale.revision, originalSaleId: sale.id },
         { lines: sale.lines, discount: sale.discount },
       );
       stageVoid(this.context, transaction, sale);
